@@ -1,0 +1,1 @@
+export { HEALTHY_SCORE, SCORE_NAMES, scoreHealth, weakScores } from './scores.js';

@@ -1,0 +1,15 @@
+export { planMembership, planNewCollection, planRename } from './collections.js';
+export { planRemoval } from './edits.js';
+export { KINDS } from './kinds.js';
+export { planAdoption, planRelease, planRetry } from './ownership.js';
+export { planDuplicate, planSave } from './palettes.js';
+export { planToggleSaved } from './savedItems.js';
+export { createRecordStore, purge, put } from './store.js';
+export {
+  countUnsent,
+  indexSavedItems,
+  isVisible,
+  listCollections,
+  listPalettes,
+  recordsOf
+} from './views.js';

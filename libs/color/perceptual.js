@@ -11,7 +11,11 @@ const GAMUT_SLACK = 0.5 / 255;
 const fractionsToHex = ({ r, g, b }) => rgbToHex({ r: r * 255, g: g * 255, b: b * 255 });
 
 // A gray has no hue; it is given as 0, so look at the chroma before using it.
-const toPolar = ({ l, a, b }) => ({ l, c: Math.hypot(a, b), h: wrapHue(Math.atan2(b, a) / DEGREE) });
+const toPolar = ({ l, a, b }) => ({
+  l,
+  c: Math.hypot(a, b),
+  h: wrapHue(Math.atan2(b, a) / DEGREE)
+});
 
 /** CIELAB under D65. */
 export function hexToLab(hex) {

@@ -1,0 +1,35 @@
+import { Text } from 'react-native';
+import useTheme, { themed } from '../hooks/useTheme.js';
+
+/** `variant` names a type style and `tone` a theme color; `color` is for ink on a swatch. */
+export default function AppText({
+  variant = 'body',
+  tone = 'text',
+  color,
+  centered,
+  tabular,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        styles[variant],
+        centered && styles.centered,
+        tabular && styles.tabular,
+        { color: color ?? colors[tone] },
+        style
+      ]}
+    />
+  );
+}
+
+const useStyles = themed(({ type }) => ({
+  ...type,
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] }
+}));

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../hooks/useTheme.js';
+import FlashHost from './FlashHost.js';
+
+/**
+ * What Sheet and Dialog share: a scrim, the keyboard and Android's back button. It steps aside
+ * while another screen, such as the Paywall, is on top, so keep its state in the caller.
+ */
+export default function Overlay({ visible, label, onClose, clear, style, children }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  if (!useIsFocused() || !visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={[styles.outside, !clear && styles.scrim]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+          <View
+            onAccessibilityEscape={() => onClose()}
+            style={[styles.stage, { marginTop: top }, style]}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+        <FlashHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  fill: { flex: 1 },
+  outside: { position: 'absolute', inset: 0 },
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, pointerEvents: 'box-none' }
+}));

@@ -1,0 +1,99 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../hooks/useTheme.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import Overlay from './Overlay.js';
+
+const RISE = { toValue: 0, duration: 160, easing: Easing.out(Easing.cubic), useNativeDriver: true };
+
+function Surface({ children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(48));
+  useEffect(() => {
+    const rise = Animated.timing(translateY, RISE);
+    rise.start();
+    return rise.stop;
+  }, [translateY]);
+  return (
+    <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/**
+ * A bottom sheet whose children scroll between its title and `footer`. `flush` drops the side
+ * padding for rows; `clear` leaves the colors behind it undimmed.
+ */
+export default function Sheet({
+  visible,
+  title,
+  onClose,
+  footer,
+  flush,
+  clear,
+  children,
+  ...scrollProps
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay visible={visible} label={title} onClose={onClose} clear={clear} style={styles.dock}>
+      <Surface>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('common.close')}
+            onPress={() => onClose()}
+          />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={flush ? styles.flushBody : styles.body}
+          {...scrollProps}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Surface>
+    </Overlay>
+  );
+}
+
+const useStyles = themed(({ colors, radius, shadow, size, space }) => ({
+  dock: { justifyContent: 'flex-end', alignItems: 'center', paddingTop: space.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: size.content,
+    flexShrink: 1,
+    backgroundColor: colors.panel,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    ...shadow.floating
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.sm,
+    paddingRight: space.xs
+  },
+  title: { flex: 1, paddingLeft: space.lg },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  flushBody: { paddingBottom: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line
+  }
+}));

@@ -1,0 +1,26 @@
+import { Pressable } from 'react-native';
+import { themed } from '../hooks/useTheme.js';
+
+/** The base of every control: a role, a label, and a visible answer to a press. */
+export default function Tappable({ label, role = 'button', shrink, disabled, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      {...props}
+      style={({ pressed }) => [
+        style,
+        pressed && (shrink ? styles.shrunk : styles.dimmed),
+        disabled && styles.disabled
+      ]}
+    />
+  );
+}
+
+const useStyles = themed(() => ({
+  shrunk: { transform: [{ scale: 0.98 }] },
+  dimmed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 }
+}));

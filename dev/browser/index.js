@@ -1,0 +1,14 @@
+import { capture } from './capture.js';
+import { files } from './files.js';
+import { links } from './links.js';
+import { sharing } from './sharing.js';
+import { tokenStore } from './tokenStore.js';
+
+/** Stand-ins for what only a phone has. */
+export const browserStandIns = () => ({
+  capture,
+  files,
+  links,
+  sharing,
+  tokenStore
+});

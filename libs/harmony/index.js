@@ -1,3 +1,6 @@
+import { hexToHsl, hexToOklch, hslToHex } from '../color/index.js';
+import { scaleOf } from '../scale/index.js';
+
 /** The standard schemes, as turns of the color wheel in degrees. */
 export const SCHEMES = {
   analogous: [0, 30, 330],
@@ -6,3 +9,28 @@ export const SCHEMES = {
   triadic: [0, 120, 240],
   square: [0, 90, 180, 270]
 };
+
+// Under this OKLCH chroma, turning the hue changes nothing that the eye can see.
+const GRAY_CHROMA = 0.01;
+const TONAL_STEPS = [100, 300, 500, 700, 900];
+
+/** Five steps of the color's scale, with the color itself in place of the nearest. */
+function tonesOf(hex) {
+  const scale = scaleOf(hex);
+  const own = Math.min(TONAL_STEPS.length - 1, scale.findIndex((tone) => tone.isNearest) >> 1);
+  return scale
+    .filter(({ step }) => TONAL_STEPS.includes(step))
+    .map((tone, index) => (index === own ? hex : tone.hex));
+}
+
+/** `{ scheme, hexes }` for each scheme, all holding the color itself. A gray has only tones. */
+export function harmoniesOf(hex) {
+  const monochrome = { scheme: 'monochrome', hexes: tonesOf(hex) };
+  if (hexToOklch(hex).c < GRAY_CHROMA) return [monochrome];
+  const hsl = hexToHsl(hex);
+  const turned = Object.entries(SCHEMES).map(([scheme, turns]) => ({
+    scheme,
+    hexes: turns.map((turn) => (turn === 0 ? hex : hslToHex({ ...hsl, h: hsl.h + turn })))
+  }));
+  return [...turned, monochrome];
+}

@@ -1,4 +1,5 @@
 import { RECORD_PATHS } from '../libs/records/kinds.js';
+import { withoutContent } from '../libs/records/versions.js';
 import { expectAnswer } from './client.js';
 
 // A page holds hundreds of records, so it gets longer than a single one.
@@ -12,7 +13,8 @@ export const syncCalls = (send) => ({
 
   async pushRecord(kind, record) {
     const url = `${RECORD_PATHS[kind]}/${encodeURIComponent(record.id)}`;
-    const winner = await send({ method: 'put', url, data: record });
+    const data = record.deleted ? withoutContent(record) : record;
+    const winner = await send({ method: 'put', url, data });
     return expectAnswer(winner, ({ id }) => id === record.id);
   }
 });

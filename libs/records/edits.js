@@ -1,11 +1,10 @@
 import { CodedError } from '../errors.js';
 import { MAX_REPLACED } from './kinds.js';
 import { purge, put } from './store.js';
+import { newRevision } from './versions.js';
 import { isVisible } from './views.js';
 
 // An `author` is `{ userId, now(), newId() }`, with a null userId for a guest.
-
-const newRevision = (author) => author.newId().slice(-12);
 
 export const ownedBy = (ownerId) => ({ ownerId, syncState: ownerId ? 'pending' : 'local' });
 
@@ -18,7 +17,7 @@ export function firstVersion(content, author) {
     createdAt: stamp,
     updatedAt: stamp,
     deleted: false,
-    revision: newRevision(author),
+    revision: newRevision(author.newId),
     replaces: []
   };
 }
@@ -31,7 +30,7 @@ export function nextVersion(record, content, author) {
     ...ownedBy(record.ownerId ?? author.userId),
     ...content,
     updatedAt: new Date(Math.max(author.now(), Date.parse(record.updatedAt) + 1)).toISOString(),
-    revision: newRevision(author),
+    revision: newRevision(author.newId),
     replaces: [base, ...since.slice(1 - MAX_REPLACED)]
   };
 }

@@ -1,0 +1,1 @@
+export const TEST_LOGIN = { email: 'designer@smalt.test', password: 'cobalt-glass' };

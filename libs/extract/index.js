@@ -1,0 +1,4 @@
+export { colorAt } from './colorAt.js';
+export { decodePng } from './decodePng.js';
+export { extractPalette } from './extractPalette.js';
+export { fitInside, sampleSizeFor } from './fit.js';

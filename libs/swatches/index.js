@@ -14,7 +14,7 @@ import { readLooseText } from './text/index.js';
 
 export { readLinkQuery } from './link.js';
 export { isPlaceholderName } from './names.js';
-export { MAX_COLORS, MAX_MEGABYTES, checkSize } from './refusals.js';
+export { MAX_COLORS, MAX_MEGABYTES, attempt, checkSize } from './refusals.js';
 
 const UNTITLED = 'Palette';
 

@@ -31,3 +31,12 @@ export const refusal = (code, details) => new CodedError(code, MESSAGES[code](de
 export function checkSize(size) {
   if (size > MAX_BYTES) throw refusal('tooLarge');
 }
+
+/** `{ found }` or `{ error }`, for a screen that shows either. */
+export function attempt(read, input) {
+  try {
+    return { found: read(input) };
+  } catch (error) {
+    return { error };
+  }
+}

@@ -16,6 +16,8 @@ const isShort = ({ grade }) => grade === GRADE.short;
 const haveTelling = (candidates) =>
   candidates.some((one) => isSure(one) || (isShort(one) && /\D/.test(one.text))) ||
   (candidates.length > 1 && candidates.every(isShort));
+const listsColors = (line) =>
+  !!line?.isList && line.candidates.some(({ grade }) => grade !== GRADE.word);
 const isThreeDigits = ({ text }) => text.length === 3;
 
 function isIntroducedAsColor({ before, isBare }) {
@@ -84,7 +86,7 @@ export function chooseColors(lines, text) {
     const line = {
       isList,
       isRow,
-      isBesideList: !!(lines[index - 1]?.isList || lines[index + 1]?.isList),
+      isBesideList: listsColors(lines[index - 1]) || listsColors(lines[index + 1]),
       hasTelling: haveTelling(candidates),
       isAllBare: candidates.every(({ isBare }) => isBare),
       isAllThreeDigits: candidates.every(isThreeDigits)

@@ -1,32 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { strToU8 } from 'fflate';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes.js';
+import useAccount from '../../hooks/useAccount.js';
 import useExportTask, { makeFile } from '../../hooks/useExportTask.js';
-import Button from '../Button.js';
+import { flash } from '../../hooks/useFlash.js';
+import { themed } from '../../hooks/useTheme.js';
+import { keepExport } from '../../network/keptExports.js';
 import ListRow from '../ListRow.js';
-import Notice from '../Notice.js';
 import Sheet from '../Sheet.js';
+import ArtworkFormat from './ArtworkFormat.js';
+import FailureNotice from './FailureNotice.js';
 
-export default function ArtworkExportSheet({ visible, onClose, title, formats }) {
+function OpenSheet({ onClose, title, formats }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { user, available } = useAccount();
   const task = useExportTask();
+  const [keptIds, setKeptIds] = useState([]);
+
+  const keep = (format) =>
+    task.run('keep', format.id, async () => {
+      const { data, ...file } = await makeFile(title, format);
+      await keepExport({ ...file, bytes: typeof data === 'string' ? strToU8(data) : data });
+      setKeptIds((ids) => [...ids, format.id]);
+      flash(t('exports.keptNamed', { name: format.label }));
+    });
+
+  function openAccount() {
+    // There the user may delete what was kept, or make room for what was refused.
+    setKeptIds([]);
+    task.forgetFailure();
+    navigation.navigate(user ? ROUTES.keptExports : ROUTES.signIn);
+  }
+
   return (
-    <Sheet flush visible={visible} title={t('exports.title')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('exports.title')}
+      onClose={onClose}
+      footer={task.failure && <FailureNotice failure={task.failure} />}
+    >
       {formats.map((format) => (
-        <ListRow
+        <ArtworkFormat
           key={format.id}
-          title={format.label}
-          detail={format.detail}
-          trailing={
-            <Button
-              compact
-              label={t('exports.share')}
-              aria-label={t('exports.shareNamed', { name: format.label })}
-              busy={task.isRunning('share', format.id)}
-              onPress={() => task.shareFile(format.id, () => makeFile(title, format))}
-            />
-          }
+          format={format}
+          task={task}
+          isKept={keptIds.includes(format.id)}
+          onShare={() => task.shareFile(format.id, () => makeFile(title, format))}
+          onKeep={user && (() => keep(format))}
         />
       ))}
-      {task.failure && <Notice tone="error" message={t('exports.failed.share')} />}
+      {available && (
+        <ListRow
+          icon="cloud-outline"
+          title={t(user ? 'exports.seeKept' : 'exports.signInToKeep')}
+          detail={t(user ? 'exports.keepNote' : 'exports.signInToKeepNote')}
+          onPress={openAccount}
+          style={styles.account}
+        />
+      )}
     </Sheet>
   );
 }
+
+/**
+ * Shares an artwork, or keeps it in the user's account. Each of `formats` is `{ id, label, detail,
+ * extension, mimeType, make }`, where `make` resolves to text or bytes. `title` names the file.
+ */
+export default function ArtworkExportSheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+const useStyles = themed(({ space }) => ({
+  account: { paddingHorizontal: space.md, paddingVertical: 0 }
+}));

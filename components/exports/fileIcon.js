@@ -1,0 +1,2 @@
+export const fileIconFor = (mimeType) =>
+  mimeType === 'image/svg+xml' ? 'shapes-outline' : 'image-outline';

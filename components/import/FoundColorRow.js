@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { themed } from '../../hooks/useTheme.js';
+import Icon from '../Icon.js';
+import ListRow from '../ListRow.js';
+
+/** One row of a list that looks like a single panel, so its ends are rounded. */
+export default function FoundColorRow({
+  color: { hex, name },
+  isChosen,
+  isFirst,
+  isLast,
+  onPress
+}) {
+  const styles = useStyles();
+  const isNamed = !!name && name !== hex;
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isChosen}
+      title={isNamed ? name : hex}
+      detail={isNamed ? hex : undefined}
+      leading={<View style={[styles.swatch, { backgroundColor: hex }]} />}
+      trailing={
+        <Icon
+          name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          tone={isChosen ? 'accent' : 'outline'}
+        />
+      }
+      onPress={onPress}
+      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+    />
+  );
+}
+
+const useStyles = themed(({ colors, radius, size, space }) => ({
+  row: { paddingVertical: space.xs, paddingLeft: space.sm, backgroundColor: colors.panel },
+  first: {
+    paddingTop: space.sm,
+    borderTopLeftRadius: radius.control,
+    borderTopRightRadius: radius.control
+  },
+  last: {
+    paddingBottom: space.sm,
+    borderBottomLeftRadius: radius.control,
+    borderBottomRightRadius: radius.control
+  },
+  swatch: {
+    width: 72,
+    height: size.touch,
+    borderWidth: 1,
+    borderColor: colors.swatchEdge,
+    borderRadius: radius.control
+  }
+}));

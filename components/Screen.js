@@ -13,7 +13,7 @@ export default function Screen({ children, footer, scroll = true, contentStyle, 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const homeBar = { paddingBottom: isAboveTabs ? 0 : insets.bottom };
+  const homeBar = isAboveTabs ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView
@@ -21,7 +21,7 @@ export default function Screen({ children, footer, scroll = true, contentStyle, 
       keyboardVerticalOffset={insets.top + size.header}
       style={[styles.ground, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={[styles.fill, !footer && homeBar]}>
+      <View style={[styles.fill, !footer && { marginBottom: homeBar }]}>
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -35,7 +35,7 @@ export default function Screen({ children, footer, scroll = true, contentStyle, 
         )}
       </View>
       {footer && (
-        <View style={[styles.footer, homeBar]}>
+        <View style={[styles.footer, { paddingBottom: homeBar }]}>
           <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       )}

@@ -8,7 +8,9 @@ export default function useStartEditing() {
   const navigation = useNavigation();
   return useCallback(
     (source) => {
-      openDraft(source);
+      // A new palette that is started from inside a collection is offered that collection.
+      const inside = navigation.getState().routes.find(({ name }) => name === ROUTES.collection);
+      openDraft({ collectionId: source.paletteId ? null : inside?.params.collectionId, ...source });
       navigation.navigate(ROUTES.editor, undefined, { pop: true });
     },
     [navigation]

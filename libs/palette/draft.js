@@ -9,7 +9,8 @@ import { haveSameSlots, makeSlot } from './slot.js';
  * follows it through reordering.
  */
 export function makeDraft({
-  paletteId = null,
+  paletteId,
+  revision,
   collectionId = null,
   title,
   slots,
@@ -21,6 +22,7 @@ export function makeDraft({
   const startingTitle = clipText(title ?? '', MAX_TITLE_LENGTH);
   return {
     paletteId,
+    revision,
     collectionId,
     sourceType,
     sourceRef,

@@ -1,4 +1,4 @@
 export { filterByWords, wordsOfEntry, wordsOfPalette } from './filter.js';
 export { companionFor, slotsToJoin } from './grow.js';
 export { shuffleSlots } from './shuffle.js';
-export { haveSameSlots, hexesOf, makeSlot, withHex } from './slot.js';
+export { haveSameSlots, hexesOf, indexOfMostColorful, makeSlot, withHex } from './slot.js';

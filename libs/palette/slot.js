@@ -1,3 +1,5 @@
+import { hexToOklch } from '../color/index.js';
+
 export const makeSlot = (hex, { name = null, locked = false, samplePoint = null } = {}) => ({
   hex,
   name,
@@ -16,3 +18,8 @@ export const haveSameSlots = (first, second) =>
   first.every((slot, index) =>
     ['hex', 'name', 'locked'].every((key) => slot[key] === second[index][key])
   );
+
+export function indexOfMostColorful(slots) {
+  const chromas = slots.map(({ hex }) => hexToOklch(hex).c);
+  return chromas.indexOf(Math.max(...chromas));
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_TITLE_LENGTH } from '../../constants/limits.js';
+import { ROUTES } from '../../constants/routes.js';
+import useCollections from '../../hooks/useCollections.js';
+import useCopy from '../../hooks/useCopy.js';
+import { flash } from '../../hooks/useFlash.js';
+import { duplicatePalette, removePalette, savePalette } from '../../hooks/usePalettes.js';
+import useWrite from '../../hooks/useWrite.js';
+import { hexesOf } from '../../libs/palette/index.js';
+import AddToCollectionSheet from '../collections/AddToCollectionSheet.js';
+import ConfirmDialog from '../ConfirmDialog.js';
+import ListRow from '../ListRow.js';
+import NameDialog from '../NameDialog.js';
+import Panel from '../Panel.js';
+
+/** What can be done with a saved palette as a whole. */
+export default function PaletteActions({ palette: { id, title, slots } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const copy = useCopy();
+  const write = useWrite();
+  const homes = useCollections().filter(({ paletteIds }) => paletteIds.includes(id));
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+
+  async function duplicate() {
+    const twin = await duplicatePalette(id);
+    navigation.replace(ROUTES.detail, { paletteId: twin.id });
+    flash(t('detail.duplicated'));
+  }
+
+  async function remove() {
+    await removePalette(id);
+    navigation.goBack();
+    flash(t('detail.remove.done'));
+  }
+
+  const row = (key, icon, onPress, props) => (
+    <ListRow icon={icon} title={t(`detail.${key}`)} trailing={null} onPress={onPress} {...props} />
+  );
+
+  return (
+    <Panel flush>
+      {row('addToCollection', 'folder-open-outline', () => setDialog('collections'), {
+        detail:
+          homes.length > 0 &&
+          t('detail.inCollections', { names: homes.map(({ name }) => name).join(', ') })
+      })}
+      {row('copyHexes', 'copy-outline', () =>
+        copy(hexesOf(slots).join(', '), t('detail.hexValues'))
+      )}
+      {row('rename', 'pencil-outline', () => setDialog('rename'))}
+      {row('duplicate', 'duplicate-outline', () => write(duplicate))}
+      {row('remove.action', 'trash-outline', () => setDialog('remove'), { tone: 'danger' })}
+      {dialog === 'collections' && <AddToCollectionSheet paletteId={id} onClose={close} />}
+      <NameDialog
+        visible={dialog === 'rename'}
+        title={t('detail.renameTitle')}
+        label={t('editor.save.title')}
+        confirmLabel={t('common.save')}
+        initial={title}
+        max={MAX_TITLE_LENGTH}
+        onSubmit={(next) => savePalette({ id, title: next })}
+        onClose={close}
+      />
+      <ConfirmDialog
+        destructive
+        visible={dialog === 'remove'}
+        title={t('detail.remove.title', { title })}
+        message={t('detail.remove.message')}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => write(remove)}
+        onClose={close}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useSubjectActions from '../../hooks/useSubjectActions.js';
+import { themed } from '../../hooks/useTheme.js';
+import AppText from '../AppText.js';
+import HealthPanel from '../health/HealthPanel.js';
+import SyncBadge from '../SyncBadge.js';
+import SyncBanner from '../SyncBanner.js';
+import SyncRetry from '../SyncRetry.js';
+import PaletteActions from './PaletteActions.js';
+import SwatchList from './SwatchList.js';
+import ToolButtons from './ToolButtons.js';
+
+export default function PaletteOverview({ subject, params }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { applySlots } = useSubjectActions(subject);
+  const { title, slots, palette, entry } = subject;
+  const standing = palette
+    ? t('detail.edited', { date: new Date(palette.updatedAt) })
+    : t(entry ? 'detail.fromLibrary' : 'detail.notSaved');
+
+  return (
+    <>
+      {palette && <SyncBanner hideRefused />}
+      {palette && <SyncRetry record={palette} />}
+      <SwatchList slots={slots}>
+        <AppText variant="heading">{title}</AppText>
+        <View style={styles.standing}>
+          <AppText variant="caption" tone="muted">
+            {standing}
+          </AppText>
+          {palette && <SyncBadge record={palette} />}
+        </View>
+      </SwatchList>
+      <ToolButtons params={params} />
+      <HealthPanel slots={slots} onAccept={applySlots} />
+      {palette && <PaletteActions palette={palette} />}
+    </>
+  );
+}
+
+const useStyles = themed(({ space }) => ({
+  standing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm
+  }
+}));

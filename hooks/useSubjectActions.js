@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { MIN_SLOTS } from '../constants/limits.js';
+import { slotLimitFor } from '../libs/entitlement/index.js';
+import { flash } from './useFlash.js';
+import { savePalette } from './usePalettes.js';
+import { isProNow } from './usePro.js';
+import useStartEditing from './useStartEditing.js';
+
+function originOf({ palette, entry }) {
+  if (entry) return { sourceType: 'library', sourceRef: entry.id };
+  if (!palette) return { sourceType: 'blank', sourceRef: null };
+  const { id, revision, sourceType, sourceRef } = palette;
+  return { paletteId: id, revision, sourceType, sourceRef };
+}
+
+/** Ways to change a subject of useSubject. Those that write reject if the device refuses. */
+export default function useSubjectActions(subject) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startEditing = useStartEditing();
+  const { title, slots, palette } = subject;
+
+  const edit = (next = slots) => startEditing({ title, slots: next, ...originOf(subject) });
+
+  /** Changes a saved palette in place. Any other opens in the Editor with the change made. */
+  const applySlots = async (next) =>
+    palette ? savePalette({ id: palette.id, slots: next }) : edit(next);
+
+  async function saveAsOwn() {
+    if (slots.length < MIN_SLOTS || slots.length > slotLimitFor(isProNow())) return edit();
+    const { id } = await savePalette({
+      title: title || t('common.untitled'),
+      slots,
+      ...originOf(subject)
+    });
+    navigation.replaceParams({ paletteId: id });
+    flash(t('editor.save.saved'));
+  }
+
+  return { edit, applySlots, saveAsOwn };
+}

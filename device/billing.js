@@ -28,3 +28,9 @@ export const MANAGE_SUBSCRIPTION_URL = Platform.select({
   android: 'https://play.google.com/store/account/subscriptions',
   default: 'https://apps.apple.com/account/subscriptions'
 });
+
+/** The stores ask for both beside a subscription. The Paywall links to those that are set. */
+export const LEGAL_URLS = {
+  terms: process.env.EXPO_PUBLIC_TERMS_URL,
+  privacy: process.env.EXPO_PUBLIC_PRIVACY_URL
+};

@@ -10,6 +10,7 @@ import {
   isProAt,
   refuseSecondPass,
   slotLimitFor,
+  standingAt,
   toEntitlement
 } from '../libs/entitlement/index.js';
 import { services } from './services.js';
@@ -18,7 +19,7 @@ const CACHE_KEY = 'smalt:1:entitlement';
 // Timers overflow past 24 days, so a far expiry is approached a day at a time.
 const LONGEST_WAIT_MS = 24 * 60 * 60 * 1000;
 
-const useProStore = create(() => ({ entitlement: NO_ENTITLEMENT, isPro: false }));
+const useProStore = create(() => ({ entitlement: NO_ENTITLEMENT, isPro: false, standing: 'free' }));
 
 let expiryTimer;
 let foregroundListener;
@@ -26,8 +27,10 @@ let paymentsHeard = 0;
 
 /** Judges Pro by the clock at this moment, and brings the screens into line with the answer. */
 export function isProNow() {
-  const isPro = isProAt(useProStore.getState().entitlement, Date.now());
-  useProStore.setState({ isPro });
+  const { entitlement } = useProStore.getState();
+  const now = Date.now();
+  const isPro = isProAt(entitlement, now);
+  useProStore.setState({ isPro, standing: standingAt(entitlement, now) });
   return isPro;
 }
 
@@ -104,6 +107,10 @@ export async function buyProduct(productId) {
 
 /** Resolves to whether the user is now Pro. */
 export const restorePurchases = async () => awaitPayment(services().billing.restore());
+
+export const canSell = () => Boolean(services().billing);
+
+export const useStanding = () => useProStore((state) => state.standing);
 
 export default function usePro() {
   const isPro = useProStore((state) => state.isPro);

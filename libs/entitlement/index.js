@@ -51,3 +51,16 @@ export function refuseSecondPass(productId, grants, now) {
     });
   }
 }
+
+/** Where a user stands: 'free', 'lapsed', 'trial', or the id of the product that they hold. */
+export function standingAt(entitlement, now) {
+  if (isProAt(entitlement, now)) return entitlement.isTrial ? 'trial' : entitlement.productId;
+  return Date.parse(entitlement.expiresAt) <= now ? 'lapsed' : 'free';
+}
+
+/** The whole percent that a year costs less than twelve months, or 0. */
+export function annualSaving(products) {
+  const amountOf = (productId) => products.find(({ id }) => id === productId)?.amount;
+  const saving = 1 - amountOf(PRODUCTS.annual) / (12 * amountOf(PRODUCTS.monthly));
+  return saving > 0 ? Math.floor(100 * saving) : 0;
+}

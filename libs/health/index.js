@@ -1,1 +1,3 @@
+export { explainHealth } from './explain.js';
+export { remapForHealth } from './remap.js';
 export { HEALTHY_SCORE, SCORE_NAMES, scoreHealth, weakScores } from './scores.js';

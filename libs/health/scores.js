@@ -5,11 +5,13 @@ import { hexToTone } from './tone.js';
 
 export const SCORE_NAMES = ['contrast', 'harmony', 'balance', 'vibrancy'];
 export const HEALTHY_SCORE = 70;
+export const PASSING_RATIO = MIN_RATIOS.aaLarge;
 
 const WORST_ANGLE = 30;
 const POINTS_PER_DEVIATION = 3;
 const FULL_CHROMA = 55;
-const [DARKEST_STEP, LIGHTEST_STEP] = [10, 90];
+// From L* 10 to 90. A standard deviation ignores where the spread sits, so only its width counts.
+const EVEN_RANGE = 80;
 
 const JUST_HEALTHY = HEALTHY_SCORE - 0.499;
 
@@ -29,7 +31,7 @@ export const meanOf = (items, valueOf) => sumOf(items, valueOf) / items.length;
 export const pairCount = (size) => (size * (size - 1)) / 2;
 
 export const passes = (p, q) =>
-  (p.glow > q.glow ? p.glow / q.glow : q.glow / p.glow) >= MIN_RATIOS.aaLarge;
+  (p.glow > q.glow ? p.glow / q.glow : q.glow / p.glow) >= PASSING_RATIO;
 
 export function countPassing(tones) {
   let count = 0;
@@ -39,16 +41,21 @@ export function countPassing(tones) {
   return count;
 }
 
-/** The L* of the color at `rank`, darkest first, in an even spread of `size` colors. */
-export const evenLightness = (rank, size) =>
-  DARKEST_STEP + ((LIGHTEST_STEP - DARKEST_STEP) * rank) / Math.max(1, size - 1);
-
-export const byLightness = (tones) => [...tones].sort((p, q) => p.l - q.l);
+/** Each tone's L* in an even spread that has the palette's own order and mean lightness. */
+export function evenTargets(tones) {
+  const step = EVEN_RANGE / Math.max(1, tones.length - 1);
+  const darkest = meanOf(tones, (tone) => tone.l) - (step * (tones.length - 1)) / 2;
+  const targets = [];
+  tones
+    .map((_, index) => index)
+    .sort((i, j) => tones[i].l - tones[j].l)
+    .forEach((index, rank) => (targets[index] = darkest + rank * step));
+  return targets;
+}
 
 function lightnessDeviation(tones) {
-  const offsets = byLightness(tones).map(({ l }, rank) => l - evenLightness(rank, tones.length));
-  const mean = meanOf(offsets, (offset) => offset);
-  return Math.sqrt(meanOf(offsets, (offset) => (offset - mean) ** 2));
+  const targets = evenTargets(tones);
+  return Math.sqrt(meanOf(tones, (tone, index) => (tone.l - targets[index]) ** 2));
 }
 
 const toScore = (value) => Math.round(Math.min(100, Math.max(0, value)));

@@ -1,13 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Button, Text, View } from 'react-native';
+import EmptyState from './EmptyState.js';
+import Screen from './Screen.js';
 
 export default function CrashNotice({ onRestart }) {
   const { t } = useTranslation();
   return (
-    <View role="alert" style={{ flex: 1, justifyContent: 'center', padding: 24 }}>
-      <Text>{t('extract.crash.title')}</Text>
-      <Text>{t('extract.crash.body')}</Text>
-      <Button title={t('extract.crash.restart')} onPress={onRestart} />
-    </View>
+    <Screen>
+      <StatusBar style="auto" />
+      <EmptyState
+        icon="bandage-outline"
+        title={t('extract.crash.title')}
+        message={t('extract.crash.message')}
+        action={{ label: t('extract.crash.restart'), variant: 'primary', onPress: onRestart }}
+      />
+    </Screen>
   );
 }

@@ -5,7 +5,9 @@ import { connectivity } from './connectivity.js';
 import { createCrashReports } from './crashReports.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
+import { libraryAsset } from './libraryAsset.js';
 import { links } from './links.js';
+import { photos } from './photos.js';
 import { sharing } from './sharing.js';
 import { tokenStore } from './tokenStore.js';
 
@@ -21,7 +23,9 @@ export const phoneServices = () => ({
   connectivity,
   files,
   haptics,
+  libraryAsset,
   links,
+  photos,
   sharing,
   tokenStore
 });

@@ -2,3 +2,4 @@ export { colorAt } from './colorAt.js';
 export { decodePng } from './decodePng.js';
 export { extractPalette } from './extractPalette.js';
 export { fitInside, sampleSizeFor } from './fit.js';
+export { keepPicks } from './keepPicks.js';

@@ -1,0 +1,103 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { flash } from '../../hooks/useFlash.js';
+import { themed } from '../../hooks/useTheme.js';
+import AppText from '../AppText.js';
+import IconButton from '../IconButton.js';
+import Screen from '../Screen.js';
+import Tappable from '../Tappable.js';
+
+/** The live camera. `onPhoto` gets the address of the picture taken. */
+export default function Viewfinder({ onPhoto, onFailure }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const camera = useRef(null);
+  const [isReady, setReady] = useState(false);
+  const [isTaking, setTaking] = useState(false);
+  const [isFront, setFront] = useState(false);
+  const [isLit, setLit] = useState(false);
+
+  async function takePhoto() {
+    setTaking(true);
+    try {
+      const { uri } = await camera.current.takePictureAsync();
+      // The user may have left while the shutter was open.
+      if (camera.current) onPhoto(uri);
+    } catch {
+      flash(t('extract.camera.missed'), { tone: 'error' });
+      setTaking(false);
+    }
+  }
+
+  const controls = (
+    <>
+      <AppText variant="caption" tone="muted" centered>
+        {t('extract.camera.tip')}
+      </AppText>
+      <View style={styles.controls}>
+        <IconButton
+          icon={isLit ? 'flashlight' : 'flashlight-outline'}
+          label={t('extract.camera.light')}
+          role="switch"
+          aria-checked={isLit}
+          tone={isLit ? 'accent' : 'text'}
+          disabled={isFront}
+          onPress={() => setLit(!isLit)}
+          style={styles.side}
+        />
+        <Tappable
+          label={t('extract.camera.take')}
+          disabled={!isReady || isTaking}
+          onPress={takePhoto}
+          style={styles.shutter}
+        >
+          <View style={styles.shutterCore} />
+        </Tappable>
+        <IconButton
+          icon="camera-reverse-outline"
+          label={t('extract.camera.flip')}
+          onPress={() => {
+            setFront(!isFront);
+            setLit(false);
+          }}
+          style={styles.side}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen scroll={false} footer={controls}>
+      <CameraView
+        ref={camera}
+        facing={isFront ? 'front' : 'back'}
+        enableTorch={isLit}
+        onCameraReady={() => setReady(true)}
+        onMountError={onFailure}
+        style={styles.camera}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themed(({ colors, radius, space }) => ({
+  camera: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingVertical: space.sm
+  },
+  side: { backgroundColor: colors.sunken },
+  shutter: {
+    width: 72,
+    height: 72,
+    padding: space.xs,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: radius.round
+  },
+  shutterCore: { flex: 1, backgroundColor: colors.accent, borderRadius: radius.round }
+}));

@@ -16,6 +16,7 @@ export default function PaletteTile({
   badge,
   action,
   children,
+  compact,
   stripHeight = 88,
   onPress,
   style,
@@ -26,13 +27,20 @@ export default function PaletteTile({
     <View style={style} testID={testID}>
       <Tappable shrink label={label ?? title} onPress={onPress} style={styles.tile}>
         <ColorStrip hexes={hexes} height={stripHeight} />
-        <View style={[styles.caption, action && styles.captionBesideAction]}>
+        <View
+          style={[styles.caption, compact && styles.compact, action && styles.captionBesideAction]}
+        >
           <View style={styles.words}>
-            <AppText variant="strong" numberOfLines={1}>
+            <AppText variant="strong" numberOfLines={1} style={compact && styles.compactTitle}>
               {title}
             </AppText>
             {!!detail && (
-              <AppText variant="caption" tone="muted" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                tone="muted"
+                numberOfLines={1}
+                style={compact && styles.compactDetail}
+              >
                 {detail}
               </AppText>
             )}
@@ -63,7 +71,10 @@ const useStyles = themed(({ colors, radius, shadow, size, space }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.sunken
   },
-  captionBesideAction: { paddingRight: size.touch + space.sm },
+  compact: { minHeight: size.button, paddingHorizontal: space.sm },
+  compactTitle: { fontSize: 13, lineHeight: 18 },
+  compactDetail: { fontSize: 12, lineHeight: 16 },
+  captionBesideAction: { paddingRight: size.touch },
   words: { flex: 1 },
-  action: { position: 'absolute', right: space.xs, bottom: space.md / 2 }
+  action: { position: 'absolute', right: 0, bottom: space.xs }
 }));

@@ -14,7 +14,7 @@ import { hexesOf } from '../libs/palette/index.js';
 
 const NO_COLORS = [];
 
-export default function ImportScreen({ route }) {
+export default function ImportScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const startEditing = useStartEditing();
@@ -34,7 +34,7 @@ export default function ImportScreen({ route }) {
             : t('handoff.import.choose')
         }
         disabled={slots.length === 0}
-        onPress={() => startEditing({ title, slots, collectionId: route.params?.collectionId })}
+        onPress={() => startEditing({ title, slots })}
       />
     </>
   );

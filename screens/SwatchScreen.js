@@ -15,11 +15,13 @@ export default function SwatchScreen({ route: { params } }) {
   const styles = useStyles();
   const { hex } = params;
   const [name] = useSlotNames(useMemo(() => [params], [params]));
-  const start = useStartFromColor(hex, name);
+  const start = useStartFromColor();
   const ink = inkFor(hex);
 
   return (
-    <Screen footer={<Button label={t('handoff.swatch.start')} onPress={() => start([hex])} />}>
+    <Screen
+      footer={<Button label={t('detail.startFromColor')} onPress={() => start({ hex, name })} />}
+    >
       <View style={[styles.swatch, { backgroundColor: hex }]}>
         <AppText role="heading" variant="display" color={ink}>
           {name || hex}

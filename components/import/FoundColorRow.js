@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
-import Icon from '../Icon.js';
-import ListRow from '../ListRow.js';
+import CheckRow from '../CheckRow.js';
 
 /** One row of a list that looks like a single panel, so its ends are rounded. */
 export default function FoundColorRow({
@@ -14,19 +13,11 @@ export default function FoundColorRow({
   const styles = useStyles();
   const isNamed = !!name && name !== hex;
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChosen}
+    <CheckRow
+      checked={isChosen}
       title={isNamed ? name : hex}
       detail={isNamed ? hex : undefined}
       leading={<View style={[styles.swatch, { backgroundColor: hex }]} />}
-      trailing={
-        <Icon
-          name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          tone={isChosen ? 'accent' : 'outline'}
-        />
-      }
       onPress={onPress}
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}
     />

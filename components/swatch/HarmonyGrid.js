@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
-import useStartFromColor from '../../hooks/useStartFromColor.js';
+import useStartEditing from '../../hooks/useStartEditing.js';
 import { themed } from '../../hooks/useTheme.js';
 import { harmoniesOf } from '../../libs/harmony/index.js';
+import { makeSlot } from '../../libs/palette/index.js';
 import AppText from '../AppText.js';
 import ColorStrip from '../ColorStrip.js';
 import Panel from '../Panel.js';
@@ -14,8 +15,17 @@ export default function HarmonyGrid({ hex, name }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
-  const start = useStartFromColor(hex, name);
+  const startEditing = useStartEditing();
   const harmonies = harmoniesOf(hex);
+
+  // The color itself is locked, so that Shuffle works around it.
+  const start = (hexes) =>
+    startEditing({
+      title: name,
+      slots: hexes.map((other) => makeSlot(other, { locked: other === hex })),
+      sourceType: 'color'
+    });
+
   return (
     <Panel title={t('handoff.swatch.harmonies')}>
       <AppText variant="caption" tone="muted" style={styles.note}>

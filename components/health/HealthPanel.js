@@ -2,8 +2,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRO_FEATURES } from '../../constants/proFeatures.js';
+import { flash } from '../../hooks/useFlash.js';
 import useProGate from '../../hooks/useProGate.js';
 import { themed } from '../../hooks/useTheme.js';
+import useWrite from '../../hooks/useWrite.js';
 import { HEALTHY_SCORE, explainHealth } from '../../libs/health/index.js';
 import { hexesOf } from '../../libs/palette/index.js';
 import AppText from '../AppText.js';
@@ -13,19 +15,21 @@ import Panel from '../Panel.js';
 import RemapSheet from './RemapSheet.js';
 import ScoreRow from './ScoreRow.js';
 
-/** The four scores, and the Pro remap. `onAccept(slots)` hears a remap that the user accepts. */
+/** The four scores, and the Pro remap. `onAccept(slots)` resolves to the palette if it saved one. */
 export default function HealthPanel({ slots, onAccept }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { locked, guard } = useProGate(PRO_FEATURES.remap);
+  const write = useWrite();
   const [isRemapping, setRemapping] = useState(false);
   const findings = useMemo(() => explainHealth(hexesOf(slots)), [slots]);
 
-  const accept = (remapped) =>
-    guard(() => {
-      setRemapping(false);
-      onAccept(remapped);
-    });
+  async function apply(remapped) {
+    const saved = await onAccept(remapped);
+    setRemapping(false);
+    if (saved) flash(t('health.remap.saved'));
+  }
+  const accept = (remapped) => guard(() => write(() => apply(remapped)));
 
   return (
     <Panel>

@@ -1,3 +1,4 @@
+import { withHex } from '../palette/index.js';
 import { startDescent, sweep } from './descent.js';
 import { fitSchemes } from './harmony.js';
 import { boldPlans, gentlePlans, stayingPlans } from './plans.js';
@@ -78,11 +79,5 @@ export function remapForHealth(slots) {
     );
   }
   const remapped = attempt([gentlePlans, boldPlans]) || attempt([stayingPlans]);
-  if (!remapped) return slots;
-
-  return slots.map((slot, index) => {
-    const hex = toneToHex(remapped[index]);
-    // A moved color is no longer the one at its point in the photo.
-    return hex === slot.hex ? slot : { ...slot, hex, samplePoint: null };
-  });
+  return remapped ? slots.map((slot, index) => withHex(slot, toneToHex(remapped[index]))) : slots;
 }

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PRO_FEATURES } from '../../constants/proFeatures.js';
+import useCopy from '../../hooks/useCopy.js';
+import { flash } from '../../hooks/useFlash.js';
+import useProGate from '../../hooks/useProGate.js';
+import useSubjectActions from '../../hooks/useSubjectActions.js';
+import { themed } from '../../hooks/useTheme.js';
+import useWrite from '../../hooks/useWrite.js';
+import { LEVELS, checkContrast, targetFor } from '../../libs/contrast/index.js';
+import { hexesOf, withHex } from '../../libs/palette/index.js';
+import Button from '../Button.js';
+import FixSheet from './FixSheet.js';
+
+/** Offers a fix for the first level that the pair misses, and applies it to the subject. */
+export default function FixButton({ pair, subject, onFixed }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { locked, guard } = useProGate(PRO_FEATURES.contrastFix);
+  const { applySlots } = useSubjectActions(subject);
+  const write = useWrite();
+  const copy = useCopy();
+  const [isOpen, setOpen] = useState(false);
+
+  const result = checkContrast(pair.text, pair.background);
+  const level = LEVELS.find((each) => !result[targetFor(each, 'normal')]);
+  if (!level) return null;
+
+  function show(fixed) {
+    setOpen(false);
+    onFixed(fixed);
+  }
+
+  async function apply(fixed, side, position) {
+    const change = (slot, index) => (index === position ? withHex(slot, fixed[side]) : slot);
+    await applySlots(subject.slots.map(change));
+    if (subject.palette) flash(t('contrast.fix.applied'));
+    show(fixed);
+  }
+
+  const action = (key, variant, run) => (
+    <Button
+      variant={variant}
+      label={t(`contrast.fix.${key}`)}
+      onPress={() => guard(run)}
+      style={styles.action}
+    />
+  );
+
+  function renderActions(fixed, side) {
+    const position = hexesOf(subject.slots).indexOf(pair[side]);
+    return position < 0 ? (
+      <View style={styles.actions}>
+        {action('copy', 'secondary', () => copy(fixed[side]))}
+        {action('use', 'primary', () => show(fixed))}
+      </View>
+    ) : (
+      <View style={styles.actions}>
+        {action('tryOnly', 'secondary', () => show(fixed))}
+        {action(subject.palette ? 'apply' : 'applyToCopy', 'primary', () =>
+          write(() => apply(fixed, side, position))
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        variant={result.aaNormal ? 'secondary' : 'primary'}
+        label={t('contrast.fix.action', { level: t(`contrast.levels.${level}`) })}
+        locked={locked}
+        onPress={() => guard(() => setOpen(true))}
+      />
+      {isOpen && (
+        <FixSheet
+          pair={pair}
+          firstLevel={level}
+          renderActions={renderActions}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themed(({ space }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 }
+}));

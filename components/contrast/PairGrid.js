@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import useTheme, { themed } from '../../hooks/useTheme.js';
+import { inkFor } from '../../libs/color/index.js';
+import { simulateVision } from '../../libs/vision/index.js';
+import AppText from '../AppText.js';
+import ColorStrip from '../ColorStrip.js';
+import Icon from '../Icon.js';
+import Tappable from '../Tappable.js';
+import GradeMark from './GradeMark.js';
+
+// A cell this wide has room for a HEX on one line.
+const ROOMY_CELL = 62;
+
+/** The rows of checkAllPairs, edge to edge. It scrolls sideways rather than shrink under 44 pt. */
+export default function PairGrid({ hexes, rows, view, onOpen }) {
+  const { t } = useTranslation();
+  const { size } = useTheme();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const cell = [styles.cell, { width: size.touch * Math.max(1, fontScale) }];
+  const isRoomy = width / hexes.length >= ROOMY_CELL * fontScale;
+  const seen = hexes.map((hex) => simulateVision(hex, view));
+
+  function renderRow(row, y) {
+    const ink = inkFor(seen[y]);
+    return (
+      <View key={y} style={[styles.row, { backgroundColor: seen[y] }]}>
+        {row.map(({ text, background, label, grade }, x) =>
+          x === y ? (
+            <View key={x} aria-hidden style={cell}>
+              <AppText variant="tiny" color={ink} centered>
+                {isRoomy ? background : `${background.slice(1, 4)}\n${background.slice(4)}`}
+              </AppText>
+            </View>
+          ) : (
+            <Tappable
+              key={x}
+              label={t('contrast.allPairs.cell', { text, background, label, grade })}
+              onPress={() => onOpen({ text, background })}
+              style={cell}
+            >
+              <Icon name="text" size={24} color={seen[x]} />
+              <AppText variant="tiny" color={ink} tabular>
+                {label}
+              </AppText>
+              <GradeMark grade={grade} ink={ink} ground={seen[y]} />
+            </Tappable>
+          )
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView horizontal style={styles.track} contentContainerStyle={styles.grow}>
+      <View style={[styles.grow, styles.grid]}>
+        <ColorStrip hexes={seen} height={12} style={styles.columns} />
+        {rows.map(renderRow)}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed(({ colors, space }) => ({
+  track: { flexGrow: 0, marginHorizontal: -space.lg },
+  grow: { flexGrow: 1 },
+  grid: { paddingVertical: 1, backgroundColor: colors.line },
+  columns: { marginBottom: space.xxs },
+  row: { flexDirection: 'row' },
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingTop: space.xxs,
+    paddingBottom: space.xs + space.xxs
+  }
+}));

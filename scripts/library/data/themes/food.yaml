@@ -1,0 +1,164 @@
+patterns:
+  any: ~ Shop, ~ Counter, ~ Time, ~ Menu, ~ Label, ~ Lover, ~ Tasting, ~ for Two, ~ Craving, House ~, Sunday ~, ~ and *
+  light: Afternoon ~
+  dark: Late-Night ~
+themes:
+  Coffee:
+    about: cozy warm food hospitality espresso latte cappuccino mocha cafe barista
+    nouns: Break Roaster Beans Date Cart Grounds
+    Fresh-Brewed ~: mocha espresso latte cream toffee
+    ~ with Milk: latte linen camel cocoa beige
+    Dark Roast ~: chocolate caramel espresso chestnut oat
+    Corner ~ Bar: walnut tan spruce ivory espresso
+  Tea:
+    about: calm cozy food chai teatime oolong teapot
+    nouns: Garden Caddy Room Leaves
+    Steeped ~: toffee cream cognac honey bark
+    Garden ~: lichen straw moss ivory hazel
+    ~ in Good China: dusty-rose duck-egg ivory caramel mocha
+  Matcha:
+    about: calm natural food pistachio
+    nouns: Whisk Bowl Latte
+    Whisked ~: matcha pistachio moss cream army
+    ~ Mochi: pistachio ballet ivory avocado rosewood
+    ~ Ceremony: avocado charcoal oat sprout walnut
+  Chocolate:
+    about: cozy warm food cocoa cacao brownie fudge truffle
+    nouns: Box Bar Swirl Factory
+    Melted ~: chocolate toffee espresso cocoa vanilla
+    ~ Truffles: espresso gold chestnut cream garnet
+    Mint ~ Thins: chocolate mint mocha ivory verdigris
+    ~ and Berries: cocoa peony chocolate seashell raspberry
+  Caramel:
+    about: cozy warm food toffee butterscotch maple syrup
+    nouns: Swirl Drizzle Square
+    Salted ~ Sauce: caramel vanilla cognac honey chocolate
+    ~ Custard: wheat toffee ivory ginger chestnut
+    ~ Tin: caramel petrol cream camel espresso
+  Vanilla:
+    about: light neutral food cream creamy milk custard butter
+    nouns: Pod Scoop Sugar
+    Plain ~: vanilla ivory wheat latte cream
+    ~ Bean Specks: cream espresso oat butter hazel
+    ~ Frosting: vanilla blush white tan duck-egg
+  Honey:
+    about: warm natural food honeycomb amber nectar
+    nouns: Jar Drizzle Dipper
+    Raw ~: honey amber butter toffee chocolate
+    Wildflower ~: marigold cream sage ochre umber
+    Milk and ~ Toast: wheat ivory gold caramel linen
+  Candy:
+    about: playful vibrant kids food sweets sweet sugar lollipop gummy jellybean
+    nouns: Jar Wrapper Stripe Necklace
+    Penny ~: hot-pink aqua lemon orchid tangerine
+    Spun ~: cotton-candy baby-blue lavender petal bubblegum
+    Sour ~: lime strawberry yellow cyan violet
+    Peppermint ~: strawberry mint white pink turquoise
+  Bubblegum:
+    about: playful pastel kids gum gumball
+    nouns: Pop Machine Bubble
+    Big Pink ~: bubblegum cotton-candy hot-pink petal aqua
+    Blue ~: sky pink white orchid glacier
+    ~ Jar: pink primrose spearmint wisteria watermelon
+  Ice Cream:
+    about: playful pastel food gelato sorbet sundae sherbet icecream popsicle
+    nouns: Truck Cone Parlor
+    Neapolitan ~: pink vanilla cocoa ballet tan
+    Three Scoops of ~: mint peony butter lavender wheat
+    Pistachio ~: pistachio cream melon mocha rose
+  Cake:
+    about: playful food cupcake dessert frosting icing pastry donut
+    nouns: Stand Slice Tin
+    Frosted ~: pink cream aqua caramel petal
+    Red Velvet ~: crimson ivory oxblood blush cocoa
+    Lemon Layer ~: primrose ivory lilac wheat rose
+  Macaron:
+    about: pastel elegant food macarons macaroon patisserie marshmallow
+    nouns: Box Tower Shell
+    Parisian ~: ballet pistachio lavender vanilla peach
+    Raspberry ~: rose cream celadon raspberry latte
+    Violet ~: lilac duck-egg ivory gold mauve
+  Bakery:
+    about: cozy warm food bread toast cookie cookies croissant biscuit baking wheat
+    nouns: Window Basket Apron
+    Village ~: wheat toffee cream chestnut tan
+    French ~: caramel dusty-blue ivory honey navy
+    Pink Box ~: blush camel vanilla cocoa rose
+  Spice:
+    about: warm earthy food spices cinnamon curry turmeric saffron ginger
+    nouns: Rack Route Bazaar
+    Ground ~: paprika mustard cinnamon olive mahogany
+    Baking ~: cinnamon oat ginger chocolate brick
+    ~ Stall: marigold maroon burnt-orange avocado plum
+  Chili:
+    about: bold warm food spicy pepper salsa taco barbecue bbq
+    nouns: Oil Flakes Cook-Off
+    Red Hot ~: red orange oxblood leaf marigold
+    Smoked ~: paprika charcoal ginger mahogany parchment
+    ~ and Lime: scarlet lime cream ivy sunflower
+  Wine:
+    about: elegant moody hospitality merlot bordeaux cabernet sangria
+    nouns: Cellar List Glass Country
+    Full-Bodied ~: burgundy cranberry oxblood champagne rosewood
+    ~ and Cork: wine tan cream olive aubergine
+    Chilled Pink ~: dusty-rose seashell berry straw salmon
+  Champagne:
+    about: elegant luxury light prosecco bubbly sparkling
+    nouns: Toast Flute Tower
+    Vintage ~: champagne gold ivory latte bronze
+    ~ on Ice: straw hunter cream brass onyx
+    Blushing ~: blush champagne rose-gold pearl taupe
+  Cocktail:
+    about: playful hospitality cocktails bar drinks spritz martini
+    nouns: Hour Shaker Lounge
+    Bitter Orange ~: persimmon apricot cherry cream peacock
+    Beach ~: turquoise mango flamingo lime ivory
+    Speakeasy ~: amber pine garnet onyx champagne
+  Whiskey:
+    about: moody warm luxury whisky bourbon cognac rum tobacco
+    nouns: Barrel Glass Cask
+    Aged ~: cognac amber espresso caramel parchment
+    ~ on the Rocks: toffee charcoal honey fog black
+    Highland ~: ginger hunter oat mahogany brass
+  Beer:
+    about: warm hospitality brewery ale pub lager hops
+    nouns: Garden Hall Mat
+    Cold ~: amber cream sunflower cognac espresso
+    Hoppy ~: honey avocado parchment forest copper
+    Craft ~: marigold petrol vanilla brick onyx
+  Sushi:
+    about: fresh food sashimi wasabi salmon seafood ramen
+    nouns: Roll Bar Box
+    Salmon ~: salmon hunter ivory matcha coral
+    Tuna ~: cranberry onyx chalk pear tan
+    ~ with Ginger: blush indigo wheat persimmon porcelain
+  Pizza:
+    about: warm cheerful food pasta tomato pizzeria trattoria
+    nouns: Oven Slice Night
+    Margherita ~: tomato leaf cream honey brick
+    Wood-Fired ~: paprika wheat charcoal olive ivory
+    Takeout ~: red sunflower holly white toffee
+  Burger:
+    about: bold warm food fries ketchup mustard takeaway snack
+    nouns: Joint Stand Basket
+    Drive-In ~: red sunflower ivory chestnut apple
+    Double Cheese ~: marigold chocolate tomato wheat leaf
+    Gourmet ~: mustard charcoal brick oat avocado
+  Breakfast:
+    about: cheerful warm food brunch eggs pancakes cereal
+    nouns: Tray Table Club
+    Sunny-Side ~: sunflower white toffee brick powder
+    Pancake ~: honey cream indigo cognac butter
+    ~ in Bed: apricot linen mocha strawberry ivory
+  Salad:
+    about: fresh natural food health vegetable vegetables vegan veggie vegetarian healthy
+    nouns: Bowl Days Bar
+    Green ~: apple sprout leaf ivory forest
+    Garden ~: grass tomato primrose dew tangerine
+    Beet ~: berry matcha cream ivy amber
+  Soda:
+    about: playful retro food cola fizzy pop
+    nouns: Fountain Can Float
+    Orange ~: orange cream azure mango navy
+    Cherry ~ Bottle: red espresso ivory glacier caramel
+    Cream ~: aqua vanilla flamingo lime teal

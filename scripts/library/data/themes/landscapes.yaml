@@ -1,0 +1,159 @@
+patterns:
+  any: ~ Air, ~ View, ~ Sketch, ~ Song, ~ Escape, ~ Journal, ~ Echo, Edge of the ~, Into the ~, ~ *, * ~
+  light: ~ Morning, ~ Light, ~ Haze
+  dark: ~ at Dusk, ~ Shadows, ~ at Nightfall
+themes:
+  Ocean:
+    about: cool calm travel sea marine waves pacific atlantic oceanic
+    nouns: Swell Current Spray Voyage Tide Crossing
+    Wide Open ~: cerulean prussian aqua marine glacier
+    ~ Shallows: turquoise teal seafoam petrol ivory
+    ~ Floor: marine midnight lagoon peacock powder
+    ~ and Shore: lagoon navy sand sky frost
+  Sea:
+    about: cool calm ocean wave waves tide seascape
+    nouns: Voyage Shanty Swell Cove
+    Glassy ~: seafoam verdigris frost duck-egg peacock
+    Northern ~: petrol steel mist teal ink
+    Sparkling ~: azure aqua sapphire white lagoon
+  Beach:
+    about: cheerful travel seaside sand shore surf sandy seashell
+    nouns: Towel Hut Day Umbrella Walk
+    Barefoot ~: sand turquoise cream sky teal
+    ~ Holiday: aqua coral vanilla lagoon apricot
+    Empty ~: oat duck-egg ivory dusty-blue driftwood
+    Surf ~: cerulean wheat glacier mango marine
+  Forest:
+    about: natural earthy environment woods woodland trees tree evergreen
+    nouns: Trail Canopy Clearing Walk Cabin
+    Old-Growth ~: forest fern hunter lichen walnut
+    Mossy ~ Floor: moss bark matcha ivy tan
+    ~ in Fog: spruce eucalyptus mist pine sage
+    Sunlit ~: leaf pear forest straw umber
+  Nature:
+    about: natural fresh environment outdoors landscape wilderness earth
+    nouns: Walk Trail Reserve Notes
+    Back to ~: fern walnut pistachio cream forest
+    ~ Wide Open: grass sky sand ivy ice
+    ~ Up Close: moss ochre sage bark oat
+  Jungle:
+    about: natural bold rainforest amazon lush vines
+    nouns: Canopy Vines River Trek
+    Thick ~: holly lime hunter grass pine
+    ~ Birds: emerald mango scarlet forest apple
+    ~ Temple: moss jade umber pear hunter
+  Tropical:
+    about: vibrant cheerful travel tropics paradise exotic palm tiki
+    nouns: Punch Garden Parrot Breeze
+    ~ Paradise: turquoise hot-pink mango kelly coral
+    ~ Leaves: emerald flamingo lime pine seashell
+    ~ Cocktail: tangerine lagoon yellow watermelon teal
+  Island:
+    about: fresh travel isle lagoon atoll maldives
+    nouns: Hopping Time Ferry Cove
+    ~ Lagoon: aqua lagoon ivory sand peacock
+    ~ Palms: jade vanilla turquoise ivy toffee
+    ~ Sundown: coral teal peach prussian mango
+  Desert:
+    about: warm earthy dune dunes sahara arid mojave
+    nouns: Road Mirage Bloom Wind Camp
+    ~ Dunes: sand terracotta camel cream sienna
+    ~ Scrub: clay sage oat ochre umber
+    Painted ~ Sky: apricot rosewood terracotta dusk champagne
+    ~ Spring: ginger verdigris wheat rust linen
+  Canyon:
+    about: warm earthy mesa arizona sandstone sedona utah
+    nouns: Wall Trail Rim
+    Red Rock ~: rust apricot sienna mahogany sand
+    Slot ~: persimmon mulberry peach aubergine copper
+    ~ River: terracotta teal tan chestnut powder
+  Mountain:
+    about: cool natural travel mountains alpine peak alps summit
+    nouns: Pass Ridge Hut Trail
+    Distant ~: slate dusty-blue snow gunmetal fog
+    ~ Pines: spruce stone powder pine chalk
+    ~ Glow: dusk melon steel seashell navy
+  Meadow:
+    about: fresh natural field fields grass pasture prairie countryside
+    nouns: Path Lark Grass
+    ~ in June: apple primrose fern sprout sky
+    Hay ~: straw matcha cream moss honey
+    Flowering ~: pistachio wisteria butter grass peony
+  Lake:
+    about: calm cool pond lakeside loch reflection
+    nouns: House Shore Dock
+    Still ~: denim spruce powder mist navy
+    Alpine ~: lagoon pine glacier stone peacock
+    ~ Reeds: chambray khaki juniper bone petrol
+  River:
+    about: calm natural stream creek brook waterfall
+    nouns: Bend Bank Delta
+    ~ Stones: slate verdigris pebble driftwood mist
+    ~ Rapids: teal glacier ivy white steel
+    Slow ~: juniper hazel duck-egg army oat
+  Water:
+    about: cool fresh aquatic liquid splash pool swimming
+    nouns: Ripple Drop Garden
+    Running ~: sky cerulean ice aqua marine
+    Pool ~ Ripples: aqua cyan frost lagoon white
+    Dark ~: prussian teal powder midnight denim
+  Reef:
+    about: vibrant playful underwater snorkel aquarium fish diving
+    nouns: Dive Fish Garden
+    Living ~: coral turquoise peach marine aqua
+    ~ Shoal: yellow azure orange sapphire glacier
+    ~ Anemones: orchid lagoon salmon indigo seafoam
+  Abyss:
+    about: dark mysterious cool depths trench bioluminescent jellyfish
+    nouns: Dive Glow Current
+    Silent ~: midnight petrol marine black teal
+    Glowing ~: prussian neon-cyan midnight lagoon iris
+    ~ Jellies: navy orchid peacock nightshade periwinkle
+  Arctic:
+    about: cool light polar glacier iceberg tundra antarctic
+    nouns: Circle Fox Voyage
+    ~ Floe: glacier snow cerulean ice prussian
+    ~ Tundra: fog lichen frost slate driftwood
+    ~ Twilight: periwinkle ballet ice denim navy
+  Volcano:
+    about: bold dark warm lava magma volcanic eruption
+    nouns: Crater Flow Rim
+    Erupting ~: vermilion black marigold garnet graphite
+    Sleeping ~: charcoal rust ash onyx ginger
+    ~ Glow: scarlet aubergine orange oxblood primrose
+  Savanna:
+    about: warm earthy travel safari savannah africa african serengeti kenya
+    nouns: Grass Trek Herd
+    ~ Plains: wheat olive ochre umber cream
+    ~ Sundown: burnt-orange amber espresso maroon sand
+    ~ Camp: khaki army bone cognac bark
+  Swamp:
+    about: moody earthy marsh bog bayou wetland
+    nouns: Reeds Water Lantern
+    Cypress ~: army avocado hunter khaki bark
+    ~ Mist: juniper lichen umber olive onyx
+    ~ Fireflies: moss citron pine black hazel
+  Garden:
+    about: fresh natural gardening backyard greenhouse allotment
+    nouns: Gate Path Party Shed
+    Cottage ~ Border: fern peony sprout wisteria cream
+    Kitchen ~: leaf tomato pistachio walnut primrose
+    Walled ~: ivy terracotta sage linen rose
+  Farm:
+    about: natural earthy food agriculture barn rural orchard
+    nouns: Gate Stand Track
+    Family ~: brick wheat fern ivory walnut
+    ~ Fields: grass honey umber sky straw
+    ~ Eggs: tan duck-egg cream toffee moss
+  Cave:
+    about: dark earthy cavern grotto underground prehistoric
+    nouns: Mouth Pool Wall
+    ~ Paintings: sienna ochre onyx beige umber
+    Limestone ~: driftwood charcoal greige bark bone
+    Hidden ~: gunmetal turquoise black slate peacock
+  Vineyard:
+    about: natural elegant hospitality winery vine napa
+    nouns: Rows Terrace Cellar
+    ~ Harvest: plum avocado straw wine moss
+    ~ Lunch: burgundy sage cream ochre walnut
+    Hillside ~: matcha mulberry oat army heather

@@ -42,8 +42,9 @@ export function createClient({ baseUrl, adapter, getToken, onUnauthorized }) {
       const authorization = token ? { Authorization: `Bearer ${token}` } : {};
       return (await client.request({ ...request, headers: { ...headers, ...authorization } })).data;
     } catch (error) {
-      if (token && error.response?.status === 401) await onUnauthorized(token);
-      throw toCodedError(error);
+      const failure = toCodedError(error);
+      if (token && failure.details.status === 401) await onUnauthorized(token, failure.details);
+      throw failure;
     }
   };
 }

@@ -2,6 +2,9 @@ import { planAdoption, planRelease, recordsOf } from '../records/index.js';
 
 /** What a user can do with their account. Each action rejects with a coded error. */
 export function createAccountActions({ api, session, records, sync, edit }) {
+  // A device keeps a deleted account's palettes unless its user is deleting it here and chose not to.
+  let keepsCopies = true;
+
   const entering = (request) => async (form) => {
     const login = await request(form);
     await session.begin(login, recordsOf(records.state.getState(), null).length > 0);
@@ -15,15 +18,33 @@ export function createAccountActions({ api, session, records, sync, edit }) {
     api.signOut(token).catch(() => {});
   }
 
-  async function deleteAccount({ keepCopies }) {
+  async function leaveDeletedAccount() {
     const ownerId = session.userId();
-    // Palettes made on other devices must be here before the only other copy is destroyed.
-    const failure = keepCopies && (await sync.run());
-    if (failure) throw failure;
-    await api.deleteAccount();
-    await session.end();
-    await records.change(planRelease(ownerId, keepCopies));
+    if (!ownerId) return;
+    await Promise.all([session.end(), records.change(planRelease(ownerId, keepsCopies))]);
     await sync.forget(ownerId);
+  }
+
+  /** The server refused a token. A late refusal of an earlier one changes nothing. */
+  async function loseAccess(token, { accountDeleted }) {
+    if (token !== session.token()) return;
+    await (accountDeleted ? leaveDeletedAccount() : session.end({ expired: true }));
+  }
+
+  async function deleteAccount({ keepCopies }) {
+    keepsCopies = keepCopies;
+    try {
+      // Palettes made on other devices must be here before the only other copy is destroyed.
+      const failure = keepCopies && (await sync.run());
+      if (failure) throw failure;
+      await api.deleteAccount();
+      await leaveDeletedAccount();
+    } catch (error) {
+      // An earlier try got through, and only its reply was lost.
+      if (!error.details?.accountDeleted) throw error;
+    } finally {
+      keepsCopies = true;
+    }
   }
 
   async function uploadGuestRecords() {
@@ -37,6 +58,7 @@ export function createAccountActions({ api, session, records, sync, edit }) {
     resetPassword: entering(api.resetPassword),
     requestResetCode: api.requestResetCode,
     signOut,
+    loseAccess,
     deleteAccount,
     uploadGuestRecords,
     declineUpload: () => session.closeUploadOffer({ declined: true }),

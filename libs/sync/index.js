@@ -14,8 +14,7 @@ export function createWorkspace(device) {
   const session = createSession(device);
   const api = connect({
     getToken: session.token,
-    // A late 401 for an earlier token says nothing about the present one.
-    onUnauthorized: (token) => token === session.token() && session.end({ expired: true })
+    onUnauthorized: (token, details) => loseAccess(token, details)
   });
   const sync = createSyncEngine({ api, session, records }, device);
 
@@ -27,10 +26,12 @@ export function createWorkspace(device) {
     return writes[0]?.record;
   }
 
+  const { loseAccess, ...account } = createAccountActions({ api, session, records, sync, edit });
+
   return {
     records: records.state,
     session: session.state,
-    account: createAccountActions({ api, session, records, sync, edit }),
+    account,
     sync,
     edit,
     load: () => Promise.all([records.load(), session.load()])

@@ -22,7 +22,8 @@ function receive(kind, incoming, local, newId) {
 
 /** Brings in what changed since the last pull. The cursor moves only once a page is stored. */
 export async function pullChanges({ api, records, storage, ownerId, isCurrent, newId }) {
-  let cursor = await storage.getItem(cursorKey(ownerId));
+  // A damaged cursor reads as none, which costs one full pull.
+  let cursor = new Date((await storage.getItem(cursorKey(ownerId))) ?? NaN).toJSON();
   let more = true;
   while (more && isCurrent()) {
     const page = await api.pullPage(cursor);

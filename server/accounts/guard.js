@@ -9,7 +9,10 @@ export function guardRoutes(app, sessions) {
     reply.header('cache-control', 'no-store');
     if (request.routeOptions.config.open) return;
     const token = bearerToken(request);
-    request.userId = token && sessions.userIdFor(token);
-    if (!request.userId) throw new CodedError('signedOut', 'Sign in to continue.');
+    const session = token && sessions.find(token);
+    if (!session?.userId) {
+      throw new CodedError('signedOut', 'Sign in to continue.', { accountDeleted: !!session });
+    }
+    request.userId = session.userId;
   });
 }

@@ -24,13 +24,13 @@ export function sessionRepository(database, now) {
     },
 
     /** Use keeps a token alive, at the cost of one write a day. */
-    userIdFor(token) {
+    find(token) {
       const tokenHash = digest(token);
       const session = selectLive.get(tokenHash, now());
-      if (!session) return null;
+      if (!session?.userId) return session;
       const expiresAt = now() + IDLE_LIFETIME_MS;
       if (expiresAt - session.expiresAt > DAY_MS) extend.run(expiresAt, tokenHash);
-      return session.userId;
+      return session;
     },
 
     close: (token) => deleteOne.run(digest(token)),

@@ -22,7 +22,7 @@ export function userRepository(database, now) {
 
     setPassword: (id, passwordHash) => updatePassword.run(passwordHash, id),
 
-    /** Foreign keys take the account's sessions, records and exports with it. */
+    /** Foreign keys end the account's sessions, and take its records and exports with it. */
     remove: (id) => deleteById.run(id)
   };
 }

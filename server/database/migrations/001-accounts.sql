@@ -7,7 +7,8 @@ CREATE TABLE users (
 
 CREATE TABLE sessions (
   token_hash TEXT PRIMARY KEY,
-  user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  -- Null once the account is deleted, so that its other devices can be told.
+  user_id TEXT REFERENCES users (id) ON DELETE SET NULL,
   expires_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 

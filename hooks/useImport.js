@@ -1,59 +1,72 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt, checkSize, readSwatchText, readSwatches } from '../libs/swatches/index.js';
 import { services } from './services.js';
 import { flash } from './useFlash.js';
 
 const TYPING_PAUSE_MS = 250;
-// A text field grows sluggish past this, so a longer paste is read without being shown.
+// A text field grows sluggish past this, so a longer paste is read like a file.
 const MAX_SHOWN_LENGTH = 20000;
-const BLANK = { text: '', file: null, found: null, error: null, isReading: false };
 
 // Reading blocks the thread, so the spinner gets a frame to appear in first.
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-/** The typed `text` or the chosen `file`, and what was `found` in it or the `error` that it gave. */
+const titleOfFile = (name) => name.replace(/(?:\.[a-z]+){1,2}$/i, '').replace(/[_-]+/g, ' ');
+
+/**
+ * The `text` or the chosen `file`, and what was `found` in it or the `error` that it gave. A file
+ * covers the text, which is still there when the file is cleared.
+ */
 export default function useImport() {
   const { t } = useTranslation();
-  const [state, setState] = useState(BLANK);
-  const { text, isTyping } = state;
+  const [{ text, isTyped }, setField] = useState({ text: '', isTyped: false });
+  const [settledText, setSettledText] = useState('');
+  const [loaded, setLoaded] = useState(null);
 
   useEffect(() => {
-    if (!isTyping) return;
-    const read = () => setState({ ...BLANK, text, ...attempt(readSwatchText, text) });
-    const timer = setTimeout(read, TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [isTyping, text]);
+  }, [text]);
+
+  const fromText = useMemo(
+    () => (settledText.trim() ? attempt(readSwatchText, settledText) : null),
+    [settledText]
+  );
+
+  function showText(next) {
+    setField({ text: next, isTyped: isTyped && !!next });
+    setSettledText(next);
+    setLoaded(null);
+  }
 
   async function load(file, read) {
-    setState({ ...BLANK, file, isReading: true });
+    setLoaded({ file, isReading: true });
     const outcome = await afterPaint()
       .then(read)
       .then(
         (found) => ({ found }),
         (error) => ({ error })
       );
-    setState((now) => (now.file === file ? { ...BLANK, file, ...outcome } : now));
+    setLoaded((now) => (now?.file === file ? { file, ...outcome } : now));
   }
 
   return {
-    ...state,
+    text,
+    ...(loaded ?? fromText),
 
-    clear: () => setState(BLANK),
+    clear: () => (loaded ? setLoaded(null) : showText('')),
 
-    type: (typed) =>
-      setState((now) =>
-        typed.trim() ? { ...now, text: typed, isTyping: true } : { ...BLANK, text: typed }
-      ),
+    type: (typed) => setField({ text: typed, isTyped: !!typed }),
 
+    // It replaces an earlier paste, but adds to what was typed.
     async paste() {
       const pasted = await services()
         .clipboard.read()
         .catch(() => '');
-      if (!pasted.trim()) flash(t('handoff.import.clipboardEmpty'), { tone: 'info' });
-      else if (pasted.length > MAX_SHOWN_LENGTH)
-        await load({ name: t('handoff.import.pastedText') }, () => readSwatchText(pasted));
-      else setState({ ...BLANK, text: pasted, ...attempt(readSwatchText, pasted) });
+      if (!pasted.trim()) return flash(t('handoff.import.clipboardEmpty'), { tone: 'info' });
+      if (pasted.length <= MAX_SHOWN_LENGTH)
+        return showText(isTyped ? `${text}\n${pasted}` : pasted);
+      await load({ name: t('handoff.import.pastedText') }, () => readSwatchText(pasted));
     },
 
     // Any type may be picked: phones know none of these formats, and content decides anyway.
@@ -62,11 +75,9 @@ export default function useImport() {
         .files.pick()
         .catch(() => flash(t('handoff.refusals.unreadable'), { tone: 'error' }));
       if (!picked) return;
-      const { name, size, readBytes } = picked;
-      const title = name.replace(/(?:\.[a-z]+){1,2}$/i, '').replace(/[_-]+/g, ' ');
-      await load({ name, title }, async () => {
-        checkSize(size);
-        return readSwatches(await readBytes());
+      await load({ name: picked.name, title: titleOfFile(picked.name) }, async () => {
+        checkSize(picked.size);
+        return readSwatches(await picked.readBytes());
       });
     }
   };

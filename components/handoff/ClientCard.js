@@ -76,10 +76,9 @@ function Pair({ pair, styles }) {
         ))}
         <View style={styles.edge} />
       </View>
-      <View style={styles.spread}>
-        <Print style={styles.ratio}>{t('handoff.card.ratio', { ratio: pair.label })}</Print>
-        <Print style={styles.ratio}>{t(`handoff.card.grades.${gradeOf(pair)}`)}</Print>
-      </View>
+      <Print style={styles.ratio}>
+        {t(`handoff.card.grades.${gradeOf(pair)}`, { ratio: pair.label })}
+      </Print>
       <Print style={styles.small}>{both.join(' · ')}</Print>
     </View>
   );

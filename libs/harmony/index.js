@@ -1,4 +1,4 @@
-import { hexToHsl, hexToOklch, hslToHex } from '../color/index.js';
+import { hexToHsl, hexToLch, hslToHex } from '../color/index.js';
 import { scaleOf } from '../scale/index.js';
 
 /** The standard schemes, as turns of the color wheel in degrees. */
@@ -10,9 +10,11 @@ export const SCHEMES = {
   square: [0, 90, 180, 270]
 };
 
-// Under this OKLCH chroma, turning the hue changes nothing that the eye can see.
-const GRAY_CHROMA = 0.01;
+// Under this CIELAB chroma, turning the hue changes nothing that the eye can see.
+const GRAY_CHROMA = 3;
 const TONAL_STEPS = [100, 300, 500, 700, 900];
+
+const aroundTheColor = ([own, after, before]) => [before, own, after];
 
 /** Five steps of the color's scale, with the color itself in place of the nearest. */
 function tonesOf(hex) {
@@ -26,11 +28,13 @@ function tonesOf(hex) {
 /** `{ scheme, hexes }` for each scheme, all holding the color itself. A gray has only tones. */
 export function harmoniesOf(hex) {
   const monochrome = { scheme: 'monochrome', hexes: tonesOf(hex) };
-  if (hexToOklch(hex).c < GRAY_CHROMA) return [monochrome];
+  if (hexToLch(hex).c < GRAY_CHROMA) return [monochrome];
   const hsl = hexToHsl(hex);
   const turned = Object.entries(SCHEMES).map(([scheme, turns]) => ({
     scheme,
-    hexes: turns.map((turn) => (turn === 0 ? hex : hslToHex({ ...hsl, h: hsl.h + turn })))
+    hexes: (scheme === 'analogous' ? aroundTheColor(turns) : turns).map((turn) =>
+      turn === 0 ? hex : hslToHex({ ...hsl, h: hsl.h + turn })
+    )
   }));
   return [...turned, monochrome];
 }

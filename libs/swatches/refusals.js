@@ -23,8 +23,6 @@ const MESSAGES = {
   unwritable: ({ reason }) => `The palette cannot be written: ${reason}.`
 };
 
-export const REFUSAL_CODES = Object.keys(MESSAGES);
-
 export const refusal = (code, details) => new CodedError(code, MESSAGES[code](details), details);
 
 /** Call it with a file's size before reading the file. */

@@ -79,6 +79,8 @@ function readBare(digits, isAlphaFirst) {
 
 // Each is a pattern and its reader. Where two start at the same place, the earlier one wins.
 const SPELLINGS = [
+  // Names in code, such as --red-a10, are passed over whole.
+  ['(?:--|[$@])[a-z][\\w-]{0,150}(?= ?[:)])|\\b(?:name|id|class)="[^"\\n]{0,150}"', () => null],
   ['#[0-9a-z]{3,8}(?![0-9a-zà-ÿ])', readHashed],
   [
     '\\b(?:rgb|hsl|hwb|lab|lch|oklab|oklch)a? ?\\([^()]{1,120}\\)|\\bcolor\\([a-z][\\w-]+ [^()]{1,80}\\)',

@@ -5,7 +5,7 @@ import { PIGMENTS } from '../pigments.js';
 import { remembering } from '../swatch.js';
 
 const NEUTRAL_CHROMA = 0.04;
-const KIN = { hueGap: 16, chromaRatio: [0.45, 1.35], grayGap: 0.03 };
+const KIN = { hueGap: 15, chromaRatio: [0.45, 1.35], grayGap: 0.028, lightnessGap: 0.2 };
 const GUEST = { hueGap: 35, chromaRatio: 1.15 };
 
 // How many places a pigment can slip down its look's order, and so be the one left out.
@@ -15,6 +15,7 @@ const GUEST_CHANCE = 0.55;
 /** Lighter and darker pigments of the same hue and much the same strength. */
 const kinOf = remembering((pigment) =>
   PIGMENTS.filter((other) => {
+    if (Math.abs(pigment.l - other.l) > KIN.lightnessGap) return false;
     const [, a, b] = pigment.point;
     if (Math.hypot(a - other.point[1], b - other.point[2]) < KIN.grayGap) return true;
     const [weakest, strongest] = KIN.chromaRatio.map((ratio) => ratio * pigment.c);

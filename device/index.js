@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { assets } from './assets.js';
 import { capture } from './capture.js';
 import { clipboard } from './clipboard.js';
 import { connectivity } from './connectivity.js';
@@ -18,6 +19,7 @@ export const phoneServices = () => ({
   // A store adapter goes here: see docs/billing.md.
   billing: null,
   storage: AsyncStorage,
+  assets,
   capture,
   clipboard,
   connectivity,

@@ -1,13 +1,17 @@
+import { assets } from './assets.js';
 import { capture } from './capture.js';
 import { files } from './files.js';
+import { libraryAsset } from './libraryAsset.js';
 import { links } from './links.js';
 import { sharing } from './sharing.js';
 import { tokenStore } from './tokenStore.js';
 
 /** Stand-ins for what only a phone has. */
 export const browserStandIns = () => ({
+  assets,
   capture,
   files,
+  libraryAsset,
   links,
   sharing,
   tokenStore

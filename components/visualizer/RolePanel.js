@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themed } from '../../hooks/useTheme.js';
+import { inkFor } from '../../libs/color/index.js';
+import { ROLES, hardToReadOn } from '../../libs/roles/index.js';
+import { simulateVision } from '../../libs/vision/index.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import Notice from '../Notice.js';
+import Panel from '../Panel.js';
+import Tappable from '../Tappable.js';
+
+/** The six roles as swatches. `roles` comes from useRoles. */
+export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, view }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isMixed = (role) => !paint.hexes.includes(paint[role]);
+  const faults = hardToReadOn(paint);
+
+  return (
+    <>
+      <Panel flush>
+        <View style={styles.swatches}>
+          {ROLES.map((role) => {
+            const [name, hex] = [t(`visualizer.roles.${role}`), paint[role]];
+            const seen = simulateVision(hex, view);
+            return (
+              <Tappable
+                key={role}
+                label={t(isMixed(role) ? 'visualizer.mixedRole' : 'visualizer.role', { name, hex })}
+                accessibilityHint={t('visualizer.roleHint')}
+                onPress={() => cycle(role)}
+                style={[styles.swatch, { backgroundColor: seen }]}
+              >
+                <AppText variant="label" color={inkFor(seen)} style={styles.name}>
+                  {name}
+                </AppText>
+                <AppText variant="tiny" color={inkFor(seen)} tabular>
+                  {isMixed(role) ? t('visualizer.mixedHex', { hex }) : hex}
+                </AppText>
+              </Tappable>
+            );
+          })}
+        </View>
+        <View style={styles.caption}>
+          <View style={styles.words}>
+            <AppText variant="label">{t('visualizer.tapRole')}</AppText>
+            {ROLES.some(isMixed) && (
+              <AppText variant="tiny" tone="muted">
+                {t('visualizer.mixedNote')}
+              </AppText>
+            )}
+          </View>
+          <Button
+            variant="plain"
+            compact
+            label={t('visualizer.reset')}
+            aria-label={t('visualizer.resetRoles')}
+            disabled={!isChanged}
+            onPress={reset}
+          />
+        </View>
+      </Panel>
+      {faults.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t(`visualizer.hardToRead.${faults.length > 1 ? 'both' : faults[0]}`)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themed(({ colors, fonts, space }) => ({
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1 },
+  swatch: {
+    flexGrow: 1,
+    minWidth: '33%',
+    minHeight: 48,
+    justifyContent: 'center',
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.swatchEdge
+  },
+  name: { fontFamily: fonts.semibold },
+  caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  words: { flex: 1, paddingVertical: space.xs }
+}));

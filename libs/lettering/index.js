@@ -1,0 +1,3 @@
+export { letteringFor } from './brand.js';
+export { SYSTEM_FACE, isRightToLeft } from './script.js';
+export { EM, openTypeface } from './typeface.js';

@@ -5,6 +5,7 @@ const ES_MODULES = [
   '@thi.ng',
   'color-name-list',
   'culori',
+  'flatqueue',
   'strip-json-comments',
   'uuid'
 ];

@@ -32,6 +32,7 @@ function SlotBands({ slots, names, onPick, onMore }) {
 
   return (
     <View
+      testID="bands"
       style={styles.fill}
       onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height) || room)}
     >

@@ -45,7 +45,7 @@ function propose(count, locks, scheme, random) {
     (a, b) => naturalLightness(a) - naturalLightness(b)
   );
   const rungs = openRungs(count, locks, random);
-  const energy = between(random, 0.55, 1);
+  const energy = between(random, 0.7, 1.5);
   const leadingHue = pickOne(random, hues);
   const hexes = rungs.map((rung, index) => {
     const hue = hues[Math.floor(((index + random()) / rungs.length) * hues.length)];

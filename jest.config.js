@@ -17,15 +17,21 @@ const PHONE_MODULES = [
   'standard-navigation'
 ];
 
-const compileOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+const ignoreAllExcept = (packageNames) => `/node_modules/(?!${packageNames.join('|')})`;
 
-const phone = (platform, folders) => ({
+const createPhoneProject = (platform, testDirectories) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.js`),
-  transform: { '\\.smaltdb$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  testMatch: testDirectories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`),
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } }
+    ],
+    '\\.smaltdb$': 'jest-expo/src/preset/assetFileTransformer.js'
+  },
   transformIgnorePatterns: [
-    ...compileOnly([...ES_MODULES, ...PHONE_MODULES]),
+    ignoreAllExcept([...ES_MODULES, ...PHONE_MODULES]),
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/'
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/phoneSetup.js']
@@ -46,11 +52,11 @@ export default {
           }
         ]
       },
-      transformIgnorePatterns: compileOnly(ES_MODULES),
+      transformIgnorePatterns: [ignoreAllExcept(ES_MODULES)],
       // Looking a global up through Jest's sandbox is slow in hot loops.
       sandboxInjectedGlobals: ['Math']
     },
-    phone('ios', ['device', 'hooks', 'screens']),
-    phone('android', ['device'])
+    createPhoneProject('ios', ['device', 'hooks', 'screens']),
+    createPhoneProject('android', ['device'])
   ]
 };

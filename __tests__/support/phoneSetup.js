@@ -6,3 +6,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// @exodus/bytes selects Node's decoders when `Buffer` exists at load time. A phone has no `Buffer`.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return encoding;
+});

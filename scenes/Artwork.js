@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg from 'react-native-svg';
-import { remember } from '../libs/remember.js';
+import { memoize } from '../libs/memoize.js';
 import { simulateVision } from '../libs/vision/index.js';
 import { Box } from './kit/index.js';
 import { LetteringContext, StageContext } from './kit/stage.js';
@@ -20,7 +20,7 @@ function Artwork({ scene, look: { paint, lettering, view }, size, quality }) {
   const stage = useMemo(
     () => ({
       paint,
-      see: remember((hex) => simulateVision(hex, view)),
+      see: memoize((hex) => simulateVision(hex, view)),
       shadowDensity: SHADOW_DENSITY[quality]
     }),
     [paint, view, quality]

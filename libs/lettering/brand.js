@@ -1,4 +1,4 @@
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { tidyText } from '../text/index.js';
 import { textFitter } from './fit.js';
 import { SYSTEM_FACE } from './script.js';
@@ -11,10 +11,10 @@ export function letteringFor(faces, title) {
   const name = tidyText(title).normalize('NFC');
   const leading = /^[ -~’]*$/.test(name) ? TIGHT_LEADING : ACCENTED_LEADING;
 
-  const faceFor = remember(
+  const faceFor = memoize(
     (wanted, text) => [faces[wanted], faces.bold].find((face) => face.covers(text)) ?? SYSTEM_FACE
   );
-  const fitter = remember((wanted, upper, tracking) => {
+  const fitter = memoize((wanted, upper, tracking) => {
     const text = upper ? name.toUpperCase() : name;
     return textFitter(text, faceFor(wanted, text), tracking);
   });
@@ -23,7 +23,7 @@ export function letteringFor(faces, title) {
     faces,
     faceFor,
     seed: Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0),
-    fitTitle: remember((wanted, upper, tracking, width, height, maxSize) =>
+    fitTitle: memoize((wanted, upper, tracking, width, height, maxSize) =>
       fitter(wanted, upper, tracking)({ width, height, maxSize, leading })
     )
   };

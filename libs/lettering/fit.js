@@ -1,4 +1,4 @@
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { canBreakBetween, clustersOf } from './script.js';
 
 // A longer run with no space is no word (or is Thai), so it may be broken anywhere.
@@ -44,7 +44,7 @@ export function textFitter(text, face, tracking = 0) {
     inked: widthOf(piece.trimEnd())
   }));
 
-  const balanced = remember((count) => {
+  const balanced = memoize((count) => {
     let [narrow, wide] = [0, pieces.reduce((sum, piece) => sum + piece.width, 1)];
     for (let step = 0; step < SEARCH_STEPS; step++) {
       const middle = (narrow + wide) / 2;

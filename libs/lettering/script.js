@@ -1,6 +1,6 @@
 // A flag, or a character with its marks, skin tone and whatever is joined to it (by a zero-width
 // joiner or an Indic virama). Hermes has no Intl.Segmenter.
-const JOINERS = /[\u200D\u094D\u09CD\u0A4D\u0ACD\u0B4D\u0C4D\u0CCD\u0D4D\u17D2]$/;
+const JOINERS = /(?:\u200D|[\u094D\u09CD\u0A4D\u0ACD\u0B4D\u0C4D\u0CCD\u0D4D\u17D2])$/;
 const ATTACHES = /^(?:\p{M}|\u200C|\u200D|\u0E33|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}])/u;
 const HALF_FLAG = /^[\u{1F1E6}-\u{1F1FF}]$/u;
 

@@ -1,5 +1,5 @@
 import opentype from 'opentype.js';
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 
 /** Outlines are in thousandths of an em, whatever the font's own grid. */
 export const EM = 1000;
@@ -35,9 +35,9 @@ function traceGlyph(glyph, angle) {
 export function openTypeface(bytes) {
   const buffer = bytes.buffer.slice(bytes.byteOffset, bytes.byteOffset + bytes.byteLength);
   const font = opentype.parse(buffer, { lowMemory: true });
-  const glyphFor = remember((letter) => font.charToGlyph(letter));
-  const tracer = remember((letter, angle = 0) => traceGlyph(glyphFor(letter), angle));
-  const kerning = remember((left, right) => font.getKerningValue(glyphFor(left), glyphFor(right)));
+  const glyphFor = memoize((letter) => font.charToGlyph(letter));
+  const tracer = memoize((letter, angle = 0) => traceGlyph(glyphFor(letter), angle));
+  const kerning = memoize((left, right) => font.getKerningValue(glyphFor(left), glyphFor(right)));
 
   function place(text, tracking) {
     let pen = 0;
@@ -60,13 +60,13 @@ export function openTypeface(bytes) {
     widthOf: (text, tracking = 0) => place(text, tracking).width,
 
     /** One line as a path that starts at the origin, on its baseline. */
-    outline: remember((text, tracking) => {
+    outline: memoize((text, tracking) => {
       const { letters, width } = place(text, tracking);
       return { width, path: letters.map(({ letter, x }) => tracer(letter)(x * EM, 0)).join('') };
     }),
 
     /** Text spread evenly around a circle on the origin, clockwise from the top. */
-    outlineRing: remember((text, radius) => {
+    outlineRing: memoize((text, radius) => {
       const spare = 2 * Math.PI * radius - place(text, 0).width;
       return place(text, spare / text.length)
         .letters.map(({ letter, x, advance }) => {

@@ -1,5 +1,5 @@
 import { BLACK, colorDistance, contrastRatio, inkFor } from '../color/index.js';
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { assignRoles, fillInTone, unusedColors } from './assign.js';
 import { DISPLAY_RATIO, TEXT_RATIO, bestBy, legibleTone } from './legibility.js';
 import { lightnessOf, mix } from './tones.js';
@@ -15,7 +15,7 @@ function inksFor(hexes, { background, surface, text }, isTextChosen) {
   const candidates = [text, surface, ...hexes];
 
   /** The text color if it reads on `ground`, else a palette color, else a shade or tint of one. */
-  const inkOn = remember((ground, isLarge) => {
+  const inkOn = memoize((ground, isLarge) => {
     // A text color that the user set is shown as it is, even where it is hard to read.
     if (isTextChosen && (ground === background || ground === surface)) return text;
     const ratio = (hex) => contrastRatio(hex, ground);
@@ -30,14 +30,14 @@ function inksFor(hexes, { background, surface, text }, isTextChosen) {
   return {
     inkOn,
     /** Ink for captions: as quiet as it can be and still pass. */
-    softInkOn: remember(
+    softInkOn: memoize(
       (ground) =>
         SOFTENING.map((amount) => mix(inkOn(ground), ground, amount)).find(
           (hex) => contrastRatio(hex, ground) >= TEXT_RATIO
         ) ?? inkOn(ground)
     ),
     /** `hex` as lettering on `ground`, deepened or lightened only if it would not read. */
-    tintOn: remember((ground, hex, isLarge) =>
+    tintOn: memoize((ground, hex, isLarge) =>
       legibleTone(hex, [ground], isLarge ? DISPLAY_RATIO : TEXT_RATIO)
     )
   };
@@ -70,12 +70,12 @@ export function paintFor(hexes, chosen = {}) {
     series,
     nth: roundAndRound(series),
     /** Picks, by index, among the colors that show as shapes on `ground`, in the roles' order. */
-    shapesOn: remember((ground) => {
+    shapesOn: memoize((ground) => {
       const isPage = ground === background || ground === surface;
       return roundAndRound(showingOn(ground, isPage ? series : [...colors, background]));
     }),
     /** The same, but those that stand out most against `ground` come first. */
-    foilsFor: remember((ground) =>
+    foilsFor: memoize((ground) =>
       roundAndRound(
         showingOn(ground, [...colors, background])
           .map((hex) => ({ hex, gap: colorDistance(hex, ground) }))

@@ -1,4 +1,4 @@
-import { remember } from '../../libs/remember.js';
+import { memoize } from '../../libs/memoize.js';
 import {
   Brand,
   Label,
@@ -46,7 +46,7 @@ function barsFor(crops) {
   );
 }
 
-const rememberedBars = remember(barsFor);
+const rememberedBars = memoize(barsFor);
 
 export default function YearWheel({ paint, copy }) {
   const { surface, primary } = paint;

@@ -5,16 +5,18 @@ import { TEST_API_PORT, TEST_APP_PORT } from './e2e/support/ports.js';
 import { chromiumOptions } from './scripts/chromium.js';
 
 // With SMALT_URL the tests drive a running `npm run dev`. Otherwise they build and serve their own.
-const running = process.env.SMALT_URL;
+const externalUrl = process.env.SMALT_URL;
 
-const ownServers = [
+// The API writes mail to this directory and the workers read it; both inherit the variable.
+if (!externalUrl) process.env.SMALT_DATA_DIR ??= join(tmpdir(), `smalt-e2e-${process.pid}`);
+
+const testServers = [
   {
     command: 'node dev/server.js',
     url: `http://127.0.0.1:${TEST_API_PORT}/health`,
     env: {
       HOST: '127.0.0.1',
-      SMALT_API_PORT: String(TEST_API_PORT),
-      SMALT_DATA_DIR: join(tmpdir(), `smalt-e2e-${process.pid}`)
+      SMALT_API_PORT: String(TEST_API_PORT)
     }
   },
   { command: `node dev/preview.js ${TEST_APP_PORT}`, port: TEST_APP_PORT, timeout: 600_000 }
@@ -29,7 +31,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: running ?? `http://127.0.0.1:${TEST_APP_PORT}`,
+    baseURL: externalUrl ?? `http://127.0.0.1:${TEST_APP_PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 30_000,
@@ -38,5 +40,5 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure'
   },
-  webServer: running ? undefined : ownServers
+  webServer: externalUrl ? undefined : testServers
 });

@@ -38,3 +38,17 @@ export const mappedColors = (mapping, slotColors) =>
   Object.fromEntries(
     Object.entries(mapping).map(([source, slot]) => [source, slotColors[slot] ?? source])
   );
+
+/**
+ * The mapping stored in `record` if it was made for `paletteKey`, otherwise the auto-map. An entry
+ * whose slot index is out of range falls back to its auto-mapped slot.
+ */
+export function restoreMapping(record, paletteKey, slotColors) {
+  const storedMapping = record.paletteKey === paletteKey ? record.mapping : {};
+  return Object.fromEntries(
+    Object.entries(autoMap(record.sourceColors, slotColors)).map(([source, autoIndex]) => [
+      source,
+      storedMapping[source] < slotColors.length ? storedMapping[source] : autoIndex
+    ])
+  );
+}

@@ -3,19 +3,19 @@ import { validPathData } from './drawing/pathData.js';
 import { escapeXml } from './xml/characters.js';
 import { SVG_NAMESPACE } from './xml/element.js';
 
-export const PNG_LONG_EDGE = 2048;
+const PNG_LONG_EDGE = 2048;
 
-export function pngSizeOf({ width, height }) {
+export function getPngSize({ width, height }) {
   const scale = PNG_LONG_EDGE / Math.max(width, height);
-  const pixels = (length) => Math.max(1, Math.round(length * scale));
-  return { width: pixels(width), height: pixels(height) };
+  const toPixels = (length) => Math.max(1, Math.round(length * scale));
+  return { width: toPixels(width), height: toPixels(height) };
 }
 
 // Checking path data costs more than all the rest of reading, so it waits for the first drawing.
 const checkedPaths = new WeakMap();
 
 /** A node's props under a color mapping. `idPrefix` keeps two drawings on one page apart. */
-export function drawnProps(node, colors, idPrefix) {
+export function resolveNodeProps(node, colors, idPrefix) {
   const props = {};
   for (const name in node.props) if (node.props[name] !== undefined) props[name] = node.props[name];
   for (const name in node.colors) props[name] = colors[node.colors[name]] ?? node.colors[name];
@@ -31,12 +31,32 @@ export function drawnProps(node, colors, idPrefix) {
   return props;
 }
 
+const subtreeColorCache = new WeakMap();
+
+/** The distinct source colors of `node` and its descendants. Linked definitions are excluded. */
+export function listSubtreeColors(node) {
+  if (typeof node === 'string') return [];
+  if (!node.children) return Object.values(node.colors);
+  if (!subtreeColorCache.has(node)) {
+    const colors = [...Object.values(node.colors), ...node.children.flatMap(listSubtreeColors)];
+    subtreeColorCache.set(node, [...new Set(colors)]);
+  }
+  return subtreeColorCache.get(node);
+}
+
+/** The number of `image` nodes in `nodes` and their descendants. */
+export const countImages = (nodes) =>
+  nodes.reduce(
+    (count, node) => count + (node.tag === 'image' ? 1 : countImages(node.children ?? [])),
+    0
+  );
+
 /** A node as SVG text. Its properties go in `style`, where no rule of a host document beats them. */
 export function nodeMarkup(node, colors, idPrefix) {
   if (typeof node === 'string') return escapeXml(node);
   let attributes = '';
   let style = '';
-  for (const [name, value] of Object.entries(drawnProps(node, colors, idPrefix))) {
+  for (const [name, value] of Object.entries(resolveNodeProps(node, colors, idPrefix))) {
     const property = name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
     const text = escapeXml(Array.isArray(value) ? `matrix(${value})` : String(value));
     if (PRESENTATION.has(property) && name !== 'transform') style += `${property}:${text};`;

@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { toggleSlotLock } from '../../hooks/slotActions.js';
 import { useShownHex } from '../../hooks/useDraft.js';
 import { themed } from '../../hooks/useTheme.js';
@@ -10,16 +10,13 @@ import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
 import Tappable from '../Tappable.js';
 
-function SlotBand({ slot, name, position, height, isLifted, onPick, onMore, onDrag }) {
+export default function SlotBand({ slot, name, position, dragGesture, onPick, onMore }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hex = useShownHex(slot);
   const ink = inkFor(hex);
   return (
-    <View
-      testID="slot"
-      style={[styles.band, isLifted && styles.lifted, { minHeight: height, backgroundColor: hex }]}
-    >
+    <View testID="slot" style={[styles.band, { backgroundColor: hex }]}>
       <Tappable
         label={t('editor.editColor', { position, hex, name })}
         onPress={() => onPick(slot.key)}
@@ -48,24 +45,17 @@ function SlotBand({ slot, name, position, height, isLifted, onPick, onMore, onDr
         style={slot.locked && { backgroundColor: ink }}
       />
       {/* For a screen reader, Move up and Move down are under More. */}
-      <View
-        aria-hidden
-        testID="drag-handle"
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={() => void onDrag()}
-        style={styles.handle}
-      >
-        <Icon name="reorder-two-outline" size={26} color={ink} />
-      </View>
+      <GestureDetector gesture={dragGesture}>
+        <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
+          <Icon name="reorder-two-outline" size={26} color={ink} />
+        </View>
+      </GestureDetector>
     </View>
   );
 }
 
-export default memo(SlotBand);
-
-const useStyles = themed(({ shadow, size, space }) => ({
-  band: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs, userSelect: 'none' },
-  lifted: shadow.floating,
+const useStyles = themed(({ size, space }) => ({
+  band: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   color: {
     flex: 1,
     flexDirection: 'row',
@@ -77,7 +67,6 @@ const useStyles = themed(({ shadow, size, space }) => ({
     width: size.touch,
     alignSelf: 'stretch',
     alignItems: 'center',
-    justifyContent: 'center',
-    touchAction: 'none'
+    justifyContent: 'center'
   }
 }));

@@ -1,57 +1,69 @@
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import { memo, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { moveSlot } from '../../hooks/slotActions.js';
+import DraggableRow from './DraggableRow.js';
 import SlotBand from './SlotBand.js';
 
-const LEAST_BAND_HEIGHT = 56;
+const MIN_ROW_HEIGHT = 56;
+const NO_MOVE = { fromIndex: -1, toIndex: -1 };
 
-const keyOf = ({ key }) => String(key);
-
-/** The bands share the height, scroll when they need more, and reorder by their handles. */
+/** The bands divide the viewport height equally, and scroll when that is under the minimum. */
 function SlotBands({ slots, names, onPick, onMore }) {
-  const [room, setRoom] = useState(0);
-  const height = Math.max(LEAST_BAND_HEIGHT, Math.floor(room / slots.length));
-  const spare = Math.max(0, room - height * slots.length);
+  const { fontScale } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [draggedKey, setDraggedKey] = useState(null);
+  const pendingMove = useSharedValue(NO_MOVE);
+  const contentHeight = Math.max(viewportHeight, MIN_ROW_HEIGHT * fontScale * slots.length);
+  const rowHeight = Math.ceil(contentHeight / slots.length);
 
-  function renderBand({ item, drag, isActive }) {
-    const index = slots.findIndex(({ key }) => key === item.key);
-    return (
-      <SlotBand
-        slot={item}
-        name={names[index]}
-        position={index + 1}
-        height={height + (index < spare ? 1 : 0)}
-        isLifted={isActive}
-        onPick={onPick}
-        onMore={onMore}
-        onDrag={drag}
-      />
-    );
+  // Cleared after the reordered `slots` render, so that no row slides back to its previous index.
+  useEffect(() => {
+    if (draggedKey === null) pendingMove.value = NO_MOVE;
+  }, [draggedKey, pendingMove, slots]);
+
+  function dropSlot(fromIndex, toIndex) {
+    moveSlot(fromIndex, toIndex);
+    setDraggedKey(null);
+  }
+
+  function measureViewport({ nativeEvent: { layout } }) {
+    // A screen that another one covers can report a height of 0.
+    if (layout.height > 0) setViewportHeight(Math.floor(layout.height));
   }
 
   return (
-    <View
-      testID="bands"
-      style={styles.fill}
-      onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height) || room)}
-    >
-      {room > 0 && (
-        <DraggableFlatList
-          data={slots}
-          keyExtractor={keyOf}
-          renderItem={renderBand}
-          onDragEnd={({ from, to }) => moveSlot(from, to)}
-          activationDistance={5}
-          bounces={false}
-          containerStyle={styles.fill}
-          style={styles.fill}
-        />
-      )}
-    </View>
+    <ScrollView bounces={false} onLayout={measureViewport}>
+      <View style={[styles.content, { height: contentHeight }]}>
+        {slots.map((slot, index) => (
+          <DraggableRow
+            key={slot.key}
+            index={index}
+            rowCount={slots.length}
+            rowHeight={rowHeight}
+            pendingMove={pendingMove}
+            isDragged={draggedKey === slot.key}
+            canDrag={draggedKey === null || draggedKey === slot.key}
+            onDragStart={() => setDraggedKey(slot.key)}
+            onDrop={dropSlot}
+          >
+            {(dragGesture) => (
+              <SlotBand
+                slot={slot}
+                name={names[index]}
+                position={index + 1}
+                dragGesture={dragGesture}
+                onPick={onPick}
+                onMore={onMore}
+              />
+            )}
+          </DraggableRow>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 export default memo(SlotBands);
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ content: { overflow: 'hidden' } });

@@ -6,7 +6,6 @@ import { connectivity } from './connectivity.js';
 import { createCrashReports } from './crashReports.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
-import { libraryAsset } from './libraryAsset.js';
 import { links } from './links.js';
 import { photos } from './photos.js';
 import { sharing } from './sharing.js';
@@ -25,7 +24,6 @@ export const phoneServices = () => ({
   connectivity,
   files,
   haptics,
-  libraryAsset,
   links,
   photos,
   sharing,

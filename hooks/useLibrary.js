@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+// JSON under an extension of its own, so that Metro ships it as an asset and not in the bundle.
+import libraryAsset from '../assets/library/library.smaltdb';
 import { openLibrary } from '../libs/search/index.js';
 import { services } from './services.js';
 
@@ -8,7 +10,7 @@ let opening = null;
 
 async function open() {
   try {
-    const text = await services().libraryAsset.readText();
+    const text = await services().assets.readText(libraryAsset);
     useStore.setState({ status: 'ready', library: openLibrary(JSON.parse(text)) });
   } catch (error) {
     useStore.setState({ status: 'failed' });

@@ -1,7 +1,6 @@
 import { assets } from './assets.js';
 import { capture } from './capture.js';
 import { files } from './files.js';
-import { libraryAsset } from './libraryAsset.js';
 import { links } from './links.js';
 import { sharing } from './sharing.js';
 import { tokenStore } from './tokenStore.js';
@@ -11,7 +10,6 @@ export const browserStandIns = () => ({
   assets,
   capture,
   files,
-  libraryAsset,
   links,
   sharing,
   tokenStore

@@ -65,7 +65,13 @@ const STACK = [
 
 const LINKING = {
   prefixes: ['smalt://'],
-  config: { initialRouteName: ROUTES.tabs, screens: { [ROUTES.sharedPalette]: 'palette' } }
+  config: {
+    initialRouteName: ROUTES.tabs,
+    // SharedPaletteScreen also receives unknown paths, and reports a link that it cannot parse.
+    screens: { [ROUTES.tabs]: '', [ROUTES.sharedPalette]: { path: 'palette', alias: ['*'] } }
+  },
+  // Links are inbound only: no other screen has a URL.
+  getPathFromState: () => '/'
 };
 
 const screenOptions = ({ route }) => ({

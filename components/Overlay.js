@@ -9,7 +9,15 @@ import FlashHost from './FlashHost.js';
  * What Sheet and Dialog share: a scrim, the keyboard and Android's back button. It steps aside
  * while another screen, such as the Paywall, is on top, so keep its state in the caller.
  */
-export default function Overlay({ visible, label, onClose, clear, style, children }) {
+export default function Overlay({
+  visible,
+  label,
+  onClose,
+  onBack = onClose,
+  clear,
+  style,
+  children
+}) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   if (!useIsFocused() || !visible) return null;
@@ -21,7 +29,7 @@ export default function Overlay({ visible, label, onClose, clear, style, childre
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      onRequestClose={() => onClose()}
+      onRequestClose={() => onBack()}
     >
       <GestureHandlerRootView style={styles.fill}>
         <View
@@ -32,7 +40,7 @@ export default function Overlay({ visible, label, onClose, clear, style, childre
         />
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
           <View
-            onAccessibilityEscape={() => onClose()}
+            onAccessibilityEscape={() => onBack()}
             style={[styles.stage, { marginTop: top }, style]}
           >
             {children}

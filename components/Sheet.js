@@ -27,12 +27,14 @@ function Surface({ children }) {
 
 /**
  * A bottom sheet whose children scroll between its title and `footer`. `flush` drops the side
- * padding for rows; `clear` leaves the colors behind it undimmed.
+ * padding for rows; `clear` leaves the colors behind it undimmed. `onBack` adds a back arrow and
+ * handles Android's back button instead of `onClose`.
  */
 export default function Sheet({
   visible,
   title,
   onClose,
+  onBack,
   footer,
   flush,
   clear,
@@ -42,10 +44,25 @@ export default function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} clear={clear} style={styles.dock}>
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      onBack={onBack}
+      clear={clear}
+      style={styles.dock}
+    >
       <Surface>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          {onBack && (
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />
+          )}
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            style={[styles.title, !onBack && styles.leadingTitle]}
+          >
             {title}
           </AppText>
           <IconButton
@@ -84,9 +101,10 @@ const useStyles = themed(({ colors, radius, shadow, size, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: space.sm,
-    paddingRight: space.xs
+    paddingHorizontal: space.xs
   },
-  title: { flex: 1, paddingLeft: space.lg },
+  title: { flex: 1 },
+  leadingTitle: { paddingLeft: space.md },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   flushBody: { paddingBottom: space.sm },
   footer: {

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import { themed } from '../hooks/useTheme.js';
+import useVoiceOverAnnouncement from '../hooks/useVoiceOverAnnouncement.js';
 import AppText from './AppText.js';
 import InputBox from './InputBox.js';
 
 /** A labeled text input with its error or hint under it. Other props, and ref, reach the input. */
 export default function Field({ label, hideLabel, error, hint, style, ...props }) {
   const styles = useStyles();
+  useVoiceOverAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (

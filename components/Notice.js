@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import useTheme, { themed } from '../hooks/useTheme.js';
+import useVoiceOverAnnouncement from '../hooks/useVoiceOverAnnouncement.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
@@ -16,6 +17,7 @@ export default function Notice({ tone = 'info', icon, title, message, action, ch
   const { colors } = useTheme();
   const styles = useStyles();
   const look = LOOKS[tone];
+  useVoiceOverAnnouncement(tone === 'error' && (title || message));
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

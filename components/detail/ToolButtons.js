@@ -34,7 +34,7 @@ export default function ToolButtons({ params }) {
       <Tool route={ROUTES.visualizer} icon="easel-outline" onOpen={open} />
       <Tool
         route={ROUTES.recolor}
-        icon="color-wand-outline"
+        icon="color-fill-outline"
         locked={locked}
         onOpen={(route) => guard(() => open(route))}
       />

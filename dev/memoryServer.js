@@ -19,34 +19,34 @@ export function createMemoryServer(options) {
   const app = buildApp({ database, mailer, passwordCost: CHEAP_HASH, ...options });
   app.addHook('onClose', async () => database.close());
 
-  async function deliver(config, fault) {
+  async function sendRequest(config, faultOption) {
     const request = {
       method: config.method.toUpperCase(),
       url: axios.getUri({ ...config, baseURL: '' }),
       headers: config.headers.toJSON(),
       body: config.data && Buffer.from(config.data)
     };
-    const trouble = typeof fault === 'function' ? await fault(request) : fault;
-    const failure = (code, response) => new AxiosError(code, code, config, request, response);
+    const fault = typeof faultOption === 'function' ? await faultOption(request) : faultOption;
+    const createError = (code, response) => new AxiosError(code, code, config, request, response);
 
-    if (trouble === 'offline') throw failure(AxiosError.ERR_NETWORK);
-    if (trouble === 'timeout') throw failure(AxiosError.ETIMEDOUT);
-    if (typeof trouble === 'number') {
-      throw failure(AxiosError.ERR_BAD_RESPONSE, { status: trouble, headers: {}, data: '' });
-    }
+    if (fault === 'offline') throw createError(AxiosError.ERR_NETWORK);
+    if (fault === 'timeout') throw createError(AxiosError.ETIMEDOUT);
+    const reply =
+      typeof fault === 'number'
+        ? { statusCode: fault, headers: {}, body: '' }
+        : await app.inject(request);
+    if (fault === 'lostReply') throw createError(AxiosError.ETIMEDOUT);
 
-    const { statusCode: status, headers, body, rawPayload } = await app.inject(request);
-    if (trouble === 'lostReply') throw failure(AxiosError.ETIMEDOUT);
-    const data = config.responseType === 'arraybuffer' ? rawPayload : body;
-    const response = { status, headers, data, config };
-    if (!config.validateStatus(status)) throw failure(AxiosError.ERR_BAD_RESPONSE, response);
-    return response;
+    const data = config.responseType === 'arraybuffer' ? reply.rawPayload : reply.body;
+    const response = { status: reply.statusCode, headers: reply.headers, data, config };
+    if (config.validateStatus(response.status)) return response;
+    throw createError(AxiosError.ERR_BAD_RESPONSE, response);
   }
 
   function link() {
     const connection = {
       fault: null,
-      api: { baseUrl: 'memory://smalt', adapter: (config) => deliver(config, connection.fault) }
+      api: { baseUrl: 'memory://smalt', adapter: (config) => sendRequest(config, connection.fault) }
     };
     return connection;
   }

@@ -1,11 +1,18 @@
 import { addNetworkStateListener } from 'expo-network';
 
 export const connectivity = {
-  /** Calls back whenever the device joins a network, until the returned function is called. */
+  /** Calls `listener` when the device connects or changes network. Returns an unsubscribe function. */
   onReconnect(listener) {
-    // Not isInternetReachable: a server on the studio's own network needs no internet.
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
+    let previous = {};
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the same state on every capability change, such as signal strength.
+      const hasChanged =
+        state.isConnected !== previous.isConnected ||
+        state.isInternetReachable !== previous.isInternetReachable ||
+        state.type !== previous.type;
+      previous = state;
+      // isInternetReachable is not required: the server may be on the local network.
+      if (hasChanged && state.isConnected) listener();
     });
     return () => subscription.remove();
   }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import {
+  countUnreadableRecords,
   isVisible,
   listPalettes,
   planDuplicate,
@@ -21,7 +22,7 @@ export const usePalette = (id) =>
     return palette && isVisible(palette, userId) ? palette : undefined;
   });
 
-export const useUnreadableCount = () => useRecords((tables) => tables.unreadableKeys.size);
+export const useUnreadableCount = () => useRecords(countUnreadableRecords);
 
 export default function usePalettes() {
   return useRecords(({ palettes }, userId) => listPalettes(palettes, userId));

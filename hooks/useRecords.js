@@ -34,7 +34,7 @@ export function workspace() {
 }
 
 function keepSyncing(sync) {
-  const stopWatching = services().connectivity.onReconnect(sync.run);
+  const stopWatching = services().connectivity.onReconnect(sync.handleReconnect);
   const appState = AppState.addEventListener('change', (status) =>
     status === 'active' ? sync.resume() : sync.pause()
   );

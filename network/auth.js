@@ -12,6 +12,8 @@ export function authCalls(send) {
     resetPassword: ({ email, code, password }) =>
       enter('/auth/reset-password', { email, code, password }),
     signOut: (token) => send({ method: 'post', url: '/auth/logout', data: {}, token }),
-    deleteAccount: () => send({ method: 'delete', url: '/account' })
+    // Only 204 confirms the deletion: a captive portal responds with 200.
+    deleteAccount: () =>
+      send({ method: 'delete', url: '/account', validateStatus: (status) => status === 204 })
   };
 }

@@ -22,8 +22,13 @@ function toCodedError({ response, code }) {
   const { status, data, headers } = response;
   return new CodedError(
     data?.code ?? CODES_BY_STATUS[status] ?? 'serverError',
-    `The server answered ${status}.`,
-    { ...data?.details, status, retryAfterMs: 1000 * (Number(headers['retry-after']) || 0) }
+    `The server responded with status ${status}.`,
+    {
+      ...data?.details,
+      status,
+      accountDeleted: headers['account-deleted'] === 'true',
+      retryAfterMs: 1000 * (Number(headers['retry-after']) || 0)
+    }
   );
 }
 

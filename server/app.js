@@ -40,7 +40,7 @@ export function buildApp({ logger, trustProxy = false, now = Date.now, ...option
   // Any origin may call: a token is sent by hand, never as a cookie.
   app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['retry-after'],
+    exposedHeaders: ['account-deleted', 'retry-after'],
     maxAge: 7200
   });
   app.register(rateLimit, { global: false });

@@ -21,8 +21,13 @@ export function createAccountActions({ api, session, records, sync, edit }) {
   async function leaveDeletedAccount() {
     const ownerId = session.userId();
     if (!ownerId) return;
-    await Promise.all([session.end(), records.change(planRelease(ownerId, keepsCopies))]);
-    await sync.forget(ownerId);
+    const releasePlan = planRelease(ownerId, keepsCopies);
+    // Records first: if this write fails, the token remains and the next 401 repeats the release.
+    await records.change(releasePlan);
+    await session.end();
+    // The second pass covers writes that were queued while the session was still open.
+    await records.change(releasePlan);
+    await sync.clearCursor(ownerId);
   }
 
   /** The server refused a token. A late refusal of an earlier one changes nothing. */

@@ -26,8 +26,8 @@ export function createSession({ storage, tokenStore, createStore }) {
   async function load() {
     try {
       const saved = { ...GUEST, ...JSON.parse(await storage.getItem(KEY)) };
-      token = saved.user ? await tokenStore.read() : null;
-      // A phone restored from a backup has the profile without the token.
+      token = saved.user ? await tokenStore.read().catch(() => null) : null;
+      // After a restore from a backup, the profile exists and the token is missing or unreadable.
       const lostToken = saved.user && !token;
       state.setState(lostToken ? { ...saved, ...GUEST, expiredEmail: saved.user.email } : saved);
     } catch {

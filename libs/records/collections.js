@@ -2,7 +2,7 @@ import { MAX_COLLECTION_NAME_LENGTH } from '../../constants/limits.js';
 import { CodedError } from '../errors.js';
 import { clipText } from '../text/tidy.js';
 import { firstVersion, nextVersion, ownedBy, requireVisible } from './edits.js';
-import { put } from './store.js';
+import { put } from './rows.js';
 
 function collectionName(text) {
   const name = clipText(text, MAX_COLLECTION_NAME_LENGTH);

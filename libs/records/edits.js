@@ -1,6 +1,6 @@
 import { CodedError } from '../errors.js';
 import { MAX_REPLACED } from './kinds.js';
-import { purge, put } from './store.js';
+import { purge, put } from './rows.js';
 import { newRevision } from './versions.js';
 import { isVisible } from './views.js';
 

@@ -3,8 +3,9 @@ export { planRemoval } from './edits.js';
 export { KINDS } from './kinds.js';
 export { planAdoption, planRelease, planRetry } from './ownership.js';
 export { planDuplicate, planSave } from './palettes.js';
+export { countUnreadableRecords, purge, put } from './rows.js';
 export { planToggleSaved } from './savedItems.js';
-export { createRecordStore, purge, put } from './store.js';
+export { createRecordStore } from './store.js';
 export {
   countUnsent,
   indexSavedItems,

@@ -1,5 +1,5 @@
 import { ownedBy } from './edits.js';
-import { purge, put } from './store.js';
+import { purge, put } from './rows.js';
 import { recordsOf } from './views.js';
 
 /** Hands a guest's records to the signed-in account. Another account's are never touched. */

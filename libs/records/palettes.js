@@ -9,7 +9,7 @@ import { clipText } from '../text/tidy.js';
 import { conflictTitle, isSameWork, suffixedTitle } from './copies.js';
 import { findVisible, firstVersion, nextVersion, requireVisible } from './edits.js';
 import { MAX_SOURCE_REF_LENGTH, SOURCE_TYPES, STORED_HEX } from './kinds.js';
-import { put } from './store.js';
+import { put } from './rows.js';
 
 function insist(holds, message) {
   if (!holds) throw new CodedError('invalidPalette', message);

@@ -1,5 +1,5 @@
 import { deletion, firstVersion } from './edits.js';
-import { put } from './store.js';
+import { put } from './rows.js';
 import { visibleIn } from './views.js';
 
 /** Two devices can each save one entry, so unsaving removes every record of it. */

@@ -1,76 +1,42 @@
 import { CodedError } from '../errors.js';
-import { decodeRecord, encodeRecord, kindOfKey, recordKey } from './format.js';
-import { KINDS } from './kinds.js';
+import { createEmptyTables, readTables, writeRows } from './rows.js';
 
-// AsyncStorage's multiGet compares each key with every other, so one big read is quadratic.
-const KEYS_PER_READ = 200;
-
-const emptyTables = () => Object.fromEntries(KINDS.map((kind) => [kind, new Map()]));
-
-export const put = (kind, record) => ({ kind, id: record.id, record });
-export const purge = (kind, id) => ({ kind, id, record: null });
+function throwStorageError(cause) {
+  throw new CodedError('storageFailed', 'A record storage operation failed.', { cause });
+}
 
 /**
- * Every record on the device, a storage key each. `state` holds a Map a kind, replaced when it
- * changes, and never shows what storage has not accepted.
+ * Every record on the device, one storage key each. `state` holds a Map per kind, replaced when it
+ * changes, and only after storage has accepted the write.
  */
-export function createRecordStore({ storage, createStore }) {
-  const state = createStore(() => ({ ...emptyTables(), unreadableKeys: new Set() }));
-  let lastTurn = Promise.resolve();
+export function createRecordStore({ storage, createStore, newId }) {
+  const state = createStore(() => ({ ...createEmptyTables(), unreadableKeys: new Set() }));
+  let queueTail = Promise.resolve();
+  let isLoaded = false;
 
-  function inTurn(work) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => {});
+    return result;
   }
 
-  // One bad row fails a whole read on Android. Halving finds it and spares its neighbors.
-  async function readRows(keys) {
+  async function ensureLoaded() {
+    if (isLoaded) return;
+    state.setState(await readTables(storage, newId).catch(throwStorageError));
+    isLoaded = true;
+  }
+
+  async function persistWrites(writes) {
     try {
-      return await storage.multiGet(keys);
-    } catch {
-      if (keys.length === 1) return [[keys[0], null]];
-      const half = keys.length >> 1;
-      return [...(await readRows(keys.slice(0, half))), ...(await readRows(keys.slice(half)))];
-    }
-  }
-
-  async function load() {
-    const keys = (await storage.getAllKeys()).filter(kindOfKey);
-    const tables = emptyTables();
-    const unreadableKeys = new Set();
-    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
-      for (const [key, text] of await readRows(keys.slice(start, start + KEYS_PER_READ))) {
-        const kind = kindOfKey(key);
-        const record = decodeRecord(kind, text);
-        if (record) tables[kind].set(record.id, record);
-        else unreadableKeys.add(key);
-      }
-    }
-    state.setState({ ...tables, unreadableKeys });
-  }
-
-  // When the server sends a record whose row is unreadable, it goes beside that row, not over it.
-  function keyFor({ kind, id }) {
-    let key = recordKey(kind, id);
-    while (state.getState().unreadableKeys.has(key)) key += '+';
-    return key;
-  }
-
-  async function persist(writes) {
-    const rows = writes
-      .filter((write) => write.record)
-      .map((write) => [keyFor(write), encodeRecord(write.record)]);
-    const purged = writes.filter((write) => !write.record).map(keyFor);
-    try {
-      if (rows.length > 0) await storage.multiSet(rows);
-      if (purged.length > 0) await storage.multiRemove(purged);
+      await writeRows(storage, writes, state.getState().unreadableKeys);
     } catch (cause) {
-      throw new CodedError('storageFailed', 'The device refused to store a record.', { cause });
+      // Some of the writes may have been stored, so the next change reloads the tables.
+      isLoaded = false;
+      throwStorageError(cause);
     }
   }
 
-  function publish(writes) {
+  function publishWrites(writes) {
     const tables = {};
     for (const { kind, id, record } of writes) {
       tables[kind] ??= new Map(state.getState()[kind]);
@@ -81,18 +47,20 @@ export function createRecordStore({ storage, createStore }) {
   }
 
   /**
-   * Runs `plan(tables)` once every earlier change is stored, then stores the writes that it
-   * returns. Taking turns is what keeps a save and a sync from overwriting each other.
+   * Runs `plan(tables)` after every earlier change is stored, then stores the writes that it
+   * returns. Serializing changes keeps a save and a sync from overwriting each other.
    */
   const change = (plan) =>
-    inTurn(async () => {
+    enqueueTask(async () => {
+      // A plan must see what storage holds, or a pull could overwrite an unsent edit.
+      await ensureLoaded();
       const writes = plan(state.getState());
       if (writes.length > 0) {
-        await persist(writes);
-        publish(writes);
+        await persistWrites(writes);
+        publishWrites(writes);
       }
       return writes;
     });
 
-  return { state, change, load: () => inTurn(load) };
+  return { state, change, load: () => enqueueTask(ensureLoaded) };
 }

@@ -1,5 +1,6 @@
 import { retryDelay } from './backoff.js';
-import { cursorKey, pullChanges } from './pull.js';
+import { createCursorStore } from './cursors.js';
+import { pullChanges } from './pull.js';
 import { pushPending } from './push.js';
 
 // How often an open app looks for what other devices did.
@@ -9,6 +10,7 @@ const POLL_MS = 30 * 1000;
 export function createSyncEngine({ api, session, records }, device) {
   const { storage, createStore, newId, random, schedule } = device;
   const state = createStore(() => ({ stalled: false }));
+  const cursors = createCursorStore(storage, records);
   let running = null;
   let isDue = false;
   let isPaused = false;
@@ -21,7 +23,7 @@ export function createSyncEngine({ api, session, records }, device) {
     const round = {
       api,
       records,
-      storage,
+      cursors,
       newId,
       ownerId: session.userId(),
       isCurrent: () => session.token() === token,
@@ -62,11 +64,16 @@ export function createSyncEngine({ api, session, records }, device) {
     return running;
   }
 
-  /** For a start, a reconnection or a return to the front: the backoff begins afresh. */
-  function resume() {
-    isPaused = false;
+  /** Syncs now with the backoff reset, as earlier failures say nothing about a new connection. */
+  function handleReconnect() {
     failures = 0;
     return run();
+  }
+
+  /** Called at launch and on a return to the foreground. */
+  function resume() {
+    isPaused = false;
+    return handleReconnect();
   }
 
   function pause() {
@@ -74,5 +81,5 @@ export function createSyncEngine({ api, session, records }, device) {
     cancelTimer();
   }
 
-  return { state, run, resume, pause, forget: (ownerId) => storage.removeItem(cursorKey(ownerId)) };
+  return { state, run, resume, pause, handleReconnect, clearCursor: cursors.clearCursor };
 }

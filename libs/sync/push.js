@@ -9,7 +9,7 @@ const WAVE_SIZE = 60;
 export const accept = (kind, record) =>
   record.deleted ? purge(kind, record.id) : put(kind, { ...record, syncState: 'synced' });
 
-// 401 ends the session, and 408 and 429 ask for patience. Any other 4xx is about this record.
+// 401 ends the session, and 408 and 429 are retried. Any other 4xx rejects this record only.
 const isRefusal = ({ details }) =>
   details?.status >= 400 && details.status < 500 && ![401, 408, 429].includes(details.status);
 

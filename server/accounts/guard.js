@@ -11,7 +11,9 @@ export function guardRoutes(app, sessions) {
     const token = bearerToken(request);
     const session = token && sessions.find(token);
     if (!session?.userId) {
-      throw new CodedError('signedOut', 'Sign in to continue.', { accountDeleted: !!session });
+      // A header, because the client of a file download receives the error body as raw bytes.
+      if (session) reply.header('account-deleted', 'true');
+      throw new CodedError('signedOut', 'The bearer token is missing, expired or revoked.');
     }
     request.userId = session.userId;
   });

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { conflictTitle, isSameWork } from '../../libs/records/copies.js';
 import { MAX_REPLACED } from '../../libs/records/kinds.js';
 import { newRevision, withoutContent } from '../../libs/records/versions.js';
 
-// A stored version is `{ record, history }`. `history.seen` lists the revisions already weighed,
+// A stored version is `{ record, history }`. `history.seen` lists the revisions already merged,
 // so that a repeated or overtaken request changes nothing; `history.namedAt` is when a collection
 // got its name.
 const MAX_SEEN = 2 * MAX_REPLACED;
@@ -12,18 +11,18 @@ const timeOf = (record) => Date.parse(record.updatedAt);
 const stamped = (record, time) => ({ ...record, updatedAt: new Date(time).toISOString() });
 
 /** Splits a request into the record and its history, and clamps a stamp from the future. */
-function readEdit({ replaces, changes, ...sent }, latestTime) {
+function readEdit({ replaces, changes, ...sent }, latestTime, newId) {
   const time = Math.min(Date.parse(sent.updatedAt ?? sent.savedAt), latestTime);
   // Without `replaces`, a revision is only an echo of the record that the client was given.
   const record = stamped(
-    { ...sent, revision: replaces ? sent.revision : newRevision(randomUUID) },
+    { ...sent, revision: replaces ? sent.revision : newRevision(newId) },
     time
   );
   return { record: record.deleted ? withoutContent(record) : record, replaces, changes };
 }
 
 /** Applies only what the device touched, so that what other devices added or renamed stays. */
-function mergeCollections({ record: held, history }, { record: sent, changes }) {
+function mergeCollections({ record: held, history }, { record: sent, changes }, newId) {
   const isTouched = (key) => Object.hasOwn(changes, key) && !history.seen.includes(changes[key]);
   const sentIds = new Set(sent.paletteIds);
   const paletteIds = new Set([
@@ -35,25 +34,25 @@ function mergeCollections({ record: held, history }, { record: sent, changes }) 
     ...sent,
     name: takesName ? sent.name : held.name,
     paletteIds: [...paletteIds],
-    revision: newRevision(randomUUID)
+    revision: newRevision(newId)
   };
 }
 
 /** The version that stays, and the one that lost to it without having been seen, if any. */
-function decide(kind, stored, edit) {
+function selectWinner(kind, stored, edit, newId) {
   const [held, sent] = [stored.record, edit.record];
   if (edit.replaces?.includes(held.revision)) return { winner: sent };
   if (kind === 'collections' && edit.changes && !held.deleted && !sent.deleted) {
-    return { winner: mergeCollections(stored, edit) };
+    return { winner: mergeCollections(stored, edit, newId) };
   }
   const [winner, loser] = timeOf(sent) > timeOf(held) ? [sent, held] : [held, sent];
   return { winner, loser: edit.replaces && loser };
 }
 
-function copyOfLoser(kind, winner, loser) {
+function createConflictCopies(kind, winner, loser, newId) {
   if (kind !== 'palettes' || !loser || loser.deleted) return [];
   if (!winner.deleted && isSameWork(winner, loser)) return [];
-  const record = { ...loser, id: randomUUID(), title: conflictTitle(loser.title) };
+  const record = { ...loser, id: newId(), title: conflictTitle(loser.title) };
   return [{ record, history: { seen: [] } }];
 }
 
@@ -70,23 +69,23 @@ function historyAfter(stored, edit, winner) {
   };
 }
 
-/** Weighs a pushed record against the stored one. Returns the versions to store, winner first. */
-export function merge(kind, stored, sent, now) {
+/** Merges the pushed record `sent` with `stored`. Returns the versions to store, winner first. */
+export function mergeRecord(kind, stored, sent, { now, newId }) {
   if (!stored) {
-    const edit = readEdit(sent, now);
+    const edit = readEdit(sent, now(), newId);
     return [{ record: edit.record, history: historyAfter(stored, edit, edit.record) }];
   }
 
   const justAfterHeld = timeOf(stored.record) + 1;
-  const edit = readEdit(sent, Math.max(now, justAfterHeld));
+  const edit = readEdit(sent, Math.max(now(), justAfterHeld), newId);
   if (stored.history.seen.includes(edit.record.revision)) return [];
 
-  const { winner, loser } = decide(kind, stored, edit);
+  const { winner, loser } = selectWinner(kind, stored, edit, newId);
   const isHeld = winner === stored.record;
   if (isHeld && !loser) return [];
   const record = isHeld ? winner : stamped(winner, Math.max(timeOf(winner), justAfterHeld));
   return [
     { record, history: historyAfter(stored, edit, winner) },
-    ...copyOfLoser(kind, winner, loser)
+    ...createConflictCopies(kind, winner, loser, newId)
   ];
 }

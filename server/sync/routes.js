@@ -1,14 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { CodedError } from '../../libs/errors.js';
 import { KINDS, RECORD_PATHS } from '../../libs/records/kinds.js';
 import { groupCommits } from '../database/groupCommit.js';
 import { answers, idParams, instant, object } from '../schemas.js';
-import { merge } from './merge.js';
+import { mergeRecord } from './merge.js';
 import { recordRepository } from './records.js';
 import { page, sentRecord, storedRecord } from './schemas.js';
 
 const PAGE_SIZE = 500;
 
-export async function syncRoutes(app, { database, now }) {
+export async function syncRoutes(app, { database, now, newId = randomUUID }) {
   const records = recordRepository(database, now);
   const commit = groupCommits(database);
 
@@ -38,7 +39,8 @@ export async function syncRoutes(app, { database, now }) {
       }
       return commit(() => {
         const stored = records.find(userId, kind, id);
-        const versions = merge(kind, stored, { ...body, id, ownerId: userId }, now());
+        const sent = { ...body, id, ownerId: userId };
+        const versions = mergeRecord(kind, stored, sent, { now, newId });
         for (const version of versions) records.store(kind, version);
         return (versions[0] ?? stored).record;
       });

@@ -35,6 +35,11 @@ test('shuffle triggers haptic feedback', () => {
   expect(services.haptics.thud).toHaveBeenCalledTimes(1);
 });
 
+test('a swatch in the slot row opens the picker on its color', () => {
+  fireEvent.press(screen.getByLabelText('Color 2'));
+  expect(screen.getByLabelText('HEX')).toHaveDisplayValue('#FFEEDD');
+});
+
 describe('dragging the first slot past the end of the list', () => {
   const dragFirstSlot = (finalState) =>
     act(async () => {

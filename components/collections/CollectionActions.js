@@ -23,7 +23,7 @@ export default function CollectionActions({ collection: { id, name } }) {
       headerRight: () => (
         <>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             tone="onHeader"
             label={t('collections.rename')}
             onPress={() => setDialog('rename')}

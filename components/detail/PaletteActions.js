@@ -51,7 +51,7 @@ export default function PaletteActions({ palette: { id, title, slots } }) {
       {row('copyHexes', 'copy-outline', () =>
         copy(hexesOf(slots).join(', '), t('detail.hexValues'))
       )}
-      {row('rename', 'pencil-outline', () => setDialog('rename'))}
+      {row('rename', 'create-outline', () => setDialog('rename'))}
       {row('duplicate', 'duplicate-outline', () => write(duplicate))}
       {row('remove.action', 'trash-outline', () => setDialog('remove'), { tone: 'danger' })}
       {dialog === 'collections' && <AddToCollectionSheet paletteId={id} onClose={close} />}

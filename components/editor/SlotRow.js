@@ -10,27 +10,33 @@ import { themed } from '../../hooks/useTheme.js';
 import { inkFor } from '../../libs/color/index.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
+import Tappable from '../Tappable.js';
 
-const SlotChip = memo(function SlotChip({ slot }) {
+const SlotChip = memo(function SlotChip({ slot, position, onPick }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const hex = useShownHex(slot);
   return (
-    <View style={[styles.chip, { backgroundColor: hex }]}>
+    <Tappable
+      label={t('editor.colorTitle', { position })}
+      onPress={() => onPick(slot.key)}
+      style={[styles.chip, { backgroundColor: hex }]}
+    >
       {slot.locked && <Icon name="lock-closed" size={14} color={inkFor(hex)} />}
-    </View>
+    </Tappable>
   );
 });
 
 /** The whole palette at a glance, which stays in view above the picker, and the way to grow it. */
-export default function SlotRow({ slots }) {
+export default function SlotRow({ slots, onPick }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { locked, guard } = useProGate(PRO_FEATURES.slots);
   const isNextPro = slots.length >= FREE_SLOTS;
   return (
     <View style={styles.row}>
-      {slots.map((slot) => (
-        <SlotChip key={slot.key} slot={slot} />
+      {slots.map((slot, index) => (
+        <SlotChip key={slot.key} slot={slot} position={index + 1} onPick={onPick} />
       ))}
       {slots.length < MAX_SLOTS && (
         <IconButton

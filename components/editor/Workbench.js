@@ -27,7 +27,7 @@ export default function Workbench({ draft, names }) {
 
   return (
     <Screen scroll={false} footer={<EditorBar onSave={() => setOpen({ sheet: 'save' })} />}>
-      <SlotRow slots={slots} />
+      <SlotRow slots={slots} onPick={openPicker} />
       <SlotBands slots={slots} names={names} onPick={openPicker} onMore={openMenu} />
       <PickerSheet
         visible={sheet === 'picker' && index >= 0}

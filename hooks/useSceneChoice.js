@@ -3,29 +3,34 @@ import { PRO_FEATURES } from '../constants/proFeatures.js';
 import { CATEGORIES, scenesIn } from '../scenes/index.js';
 import useProGate from './useProGate.js';
 
-// The choice outlives the screen, so that two palettes can be compared in the same scene.
-const useStore = create(() => ({ category: CATEGORIES[0], wanted: {} }));
+// Module state, so that the next palette opens in the same scene and the two can be compared.
+const useSceneStore = create(() => ({ category: CATEGORIES[0], sceneIdByCategory: {} }));
 
-const showCategory = (category) => useStore.setState({ category });
+const selectCategory = (category) => useSceneStore.setState({ category });
 
-const want = ({ category, id }) =>
-  useStore.setState(({ wanted }) => ({ wanted: { ...wanted, [category]: id } }));
+const storeSelection = ({ category, id }) =>
+  useSceneStore.setState(({ sceneIdByCategory }) => ({
+    sceneIdByCategory: { ...sceneIdByCategory, [category]: id }
+  }));
 
-/** The scene on show. A Pro scene that was asked for appears once, and while, the user is Pro. */
+/**
+ * The selected category and scene. Selecting a locked scene opens the Paywall; `scene` becomes that
+ * scene after a purchase, and falls back to the category's free one when Pro expires.
+ */
 export default function useSceneChoice() {
   const { locked, guard } = useProGate(PRO_FEATURES.scenes);
-  const category = useStore((state) => state.category);
-  const wantedId = useStore((state) => state.wanted[state.category]);
+  const category = useSceneStore((state) => state.category);
+  const selectedId = useSceneStore((state) => state.sceneIdByCategory[state.category]);
 
   const scenes = scenesIn(category);
   const isLocked = (scene) => locked && !scene.isFree;
-  const open = scenes.filter((scene) => !isLocked(scene));
+  const unlockedScenes = scenes.filter((scene) => !isLocked(scene));
 
-  function showScene(scene) {
-    want(scene);
+  function selectScene(scene) {
+    storeSelection(scene);
     if (!scene.isFree) guard(() => {});
   }
 
-  const scene = open.find(({ id }) => id === wantedId) ?? open[0];
-  return { category, scenes, scene, isLocked, showCategory, showScene };
+  const scene = unlockedScenes.find(({ id }) => id === selectedId) ?? unlockedScenes[0];
+  return { category, scenes, scene, isLocked, selectCategory, selectScene };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
 import { inkFor } from '../../libs/color/index.js';
 import { ROLES, hardToReadOn } from '../../libs/roles/index.js';
@@ -10,10 +10,18 @@ import Notice from '../Notice.js';
 import Panel from '../Panel.js';
 import Tappable from '../Tappable.js';
 
-/** The six roles as swatches. `roles` comes from useRoles. */
-export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, view }) {
+// Fits the longest role name at a font scale of 1.
+const MIN_SWATCH_WIDTH = 94;
+const MAX_COLUMN_COUNT = 3;
+
+/** The six roles as a grid of swatches that spans `width`. `roles` comes from useRoles. */
+export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, view, width }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(width / (MIN_SWATCH_WIDTH * fontScale));
+  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
+  const swatchWidth = Math.floor(width / columnCount);
   const isMixed = (role) => !paint.hexes.includes(paint[role]);
   const faults = hardToReadOn(paint);
 
@@ -30,7 +38,7 @@ export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, v
                 label={t(isMixed(role) ? 'visualizer.mixedRole' : 'visualizer.role', { name, hex })}
                 accessibilityHint={t('visualizer.roleHint')}
                 onPress={() => cycle(role)}
-                style={[styles.swatch, { backgroundColor: seen }]}
+                style={[styles.swatch, { width: swatchWidth, backgroundColor: seen }]}
               >
                 <AppText variant="label" color={inkFor(seen)} style={styles.name}>
                   {name}
@@ -75,7 +83,6 @@ const useStyles = themed(({ colors, fonts, space }) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1 },
   swatch: {
     flexGrow: 1,
-    minWidth: '33%',
     minHeight: 48,
     justifyContent: 'center',
     paddingLeft: space.md,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useCapture from '../../hooks/useCapture.js';
+import useSceneChoice from '../../hooks/useSceneChoice.js';
 import { clipText } from '../../libs/text/index.js';
 import { TYPICAL_VISION } from '../../libs/vision/index.js';
 import Artwork from '../../scenes/Artwork.js';
@@ -10,9 +11,10 @@ const PIXELS = 2160;
 // Leaves room in the file's name for the scene and the view.
 const TITLE_IN_NAME = 28;
 
-/** Shares the scene as a PNG, exactly as it is on show. */
-export default function SceneExportSheet({ visible, onClose, title, scene, look }) {
+/** Exports the selected scene as a PNG, with the current roles and color-vision view. */
+export default function SceneExportSheet({ visible, onClose, title, look }) {
   const { t } = useTranslation();
+  const { scene } = useSceneChoice();
   const { capture, stage } = useCapture();
   const view = look.view === TYPICAL_VISION ? '' : t(`vision.views.${look.view}`);
 

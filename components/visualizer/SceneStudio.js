@@ -5,32 +5,37 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PRO_FEATURES } from '../../constants/proFeatures.js';
 import useProGate from '../../hooks/useProGate.js';
 import useRoles from '../../hooks/useRoles.js';
-import useSceneChoice from '../../hooks/useSceneChoice.js';
 import useTheme, { themed } from '../../hooks/useTheme.js';
 import { letteringFor } from '../../libs/lettering/index.js';
 import { TYPICAL_VISION } from '../../libs/vision/index.js';
-import Artwork from '../../scenes/Artwork.js';
-import { CATEGORIES } from '../../scenes/index.js';
 import Button from '../Button.js';
 import Screen from '../Screen.js';
-import UnderlineTabs from '../UnderlineTabs.js';
 import VisionPicker from '../VisionPicker.js';
+import CategoryTabs from './CategoryTabs.js';
 import RolePanel from './RolePanel.js';
 import SceneExportSheet from './SceneExportSheet.js';
-import SceneThumbnail from './SceneThumbnail.js';
+import ScenePicker from './ScenePicker.js';
+import ScenePreview from './ScenePreview.js';
 
-// The preview takes at most this share of the window's height, so that the roles stay in view.
-const PREVIEW_SHARE = 0.53;
-const NARROWEST = 288;
+// The preview takes at most this fraction of the window's height, so that the roles stay in view.
+const MAX_HEIGHT_FRACTION = 0.53;
+const MIN_PREVIEW_SIZE = 288;
+
+function usePreviewSize() {
+  const { size, space } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxWidth = Math.min(width - insets.left - insets.right, size.content) - space.lg * 2;
+  const maxHeight = Math.max(MIN_PREVIEW_SIZE, height * MAX_HEIGHT_FRACTION);
+  return Math.floor(Math.min(maxWidth, maxHeight));
+}
 
 /** The Visualizer once its palette and typefaces are ready. */
 export default function SceneStudio({ title, slots, faces }) {
   const { t } = useTranslation();
-  const { size, space } = useTheme();
+  const { space } = useTheme();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const { category, scenes, scene, isLocked, showCategory, showScene } = useSceneChoice();
+  const previewSize = usePreviewSize();
   const roles = useRoles(slots);
   const exportGate = useProGate(PRO_FEATURES.artworkExport);
   const [view, setView] = useState(TYPICAL_VISION);
@@ -40,20 +45,14 @@ export default function SceneStudio({ title, slots, faces }) {
   const lettering = useMemo(() => letteringFor(faces, title), [faces, title]);
   const look = useMemo(() => ({ paint, lettering, view }), [paint, lettering, view]);
 
-  const column = Math.min(width - insets.left - insets.right, size.content) - space.lg * 2;
-  const side = Math.floor(Math.min(column, Math.max(NARROWEST, height * PREVIEW_SHARE)));
+  // Pro expired while the export sheet was open.
+  if (isExporting && exportGate.locked) setIsExporting(false);
 
   return (
-    <View style={styles.studio}>
-      <UnderlineTabs
-        label={t('visualizer.categoriesLabel')}
-        options={CATEGORIES.map((value) => ({ value, label: t(`visualizer.categories.${value}`) }))}
-        value={category}
-        onChange={showCategory}
-        style={styles.tabs}
-      />
+    <View style={styles.container}>
+      <CategoryTabs />
       <Screen
-        contentStyle={[styles.content, { maxWidth: side + space.lg * 2 }]}
+        contentStyle={[styles.content, { maxWidth: previewSize + space.lg * 2 }]}
         footer={
           <Button
             icon="share-outline"
@@ -63,56 +62,22 @@ export default function SceneStudio({ title, slots, faces }) {
           />
         }
       >
-        <View role="radiogroup" aria-label={t('visualizer.scenesLabel')} style={styles.thumbnails}>
-          {scenes.map((option) => (
-            <SceneThumbnail
-              key={option.id}
-              scene={option}
-              look={look}
-              width={Math.floor((side + space.xs * 2) / scenes.length)}
-              isChosen={option === scene}
-              locked={isLocked(option)}
-              onPress={() => showScene(option)}
-            />
-          ))}
-        </View>
-        <View
-          accessible
-          role="img"
-          aria-label={t('visualizer.preview', {
-            scene: t(`scenes.${scene.id}.description`),
-            title
-          })}
-          style={[styles.preview, { height: side }]}
-        >
-          <Artwork scene={scene} look={look} size={side} quality="preview" />
-        </View>
-        <RolePanel roles={roles} view={view} />
+        <ScenePicker look={look} width={previewSize} />
+        <ScenePreview title={title} look={look} size={previewSize} />
+        <RolePanel roles={roles} view={view} width={previewSize} />
         <VisionPicker value={view} onChange={setView} hexes={paint.hexes} />
       </Screen>
       <SceneExportSheet
-        visible={isExporting && !exportGate.locked}
+        visible={isExporting}
         onClose={() => setIsExporting(false)}
         title={title}
-        scene={scene}
         look={look}
       />
     </View>
   );
 }
 
-const useStyles = themed(({ colors, radius, space }) => ({
-  studio: { flex: 1 },
-  tabs: { backgroundColor: colors.panel },
-  content: { gap: space.md, paddingTop: space.sm },
-  thumbnails: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginHorizontal: -space.xs
-  },
-  preview: {
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    boxShadow: `0 0 0 1px ${colors.swatchEdge}`
-  }
+const useStyles = themed(({ space }) => ({
+  container: { flex: 1 },
+  content: { gap: space.md, paddingTop: space.sm }
 }));

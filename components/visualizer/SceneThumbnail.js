@@ -10,33 +10,36 @@ import Tappable from '../Tappable.js';
 
 const RING = 2;
 
-export default function SceneThumbnail({ scene, look, width, isChosen, locked, onPress }) {
+export default function SceneThumbnail({ scene, look, width, isSelected, locked, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const name = t(`scenes.${scene.id}.name`);
-  // The large preview is drawn first; the thumbnails catch up.
-  const drawnLook = useDeferredValue(look, null);
+  // Deferred, so that the preview renders first and a further tap interrupts the thumbnails.
+  const deferredScene = useDeferredValue(scene, null);
+  const deferredLook = useDeferredValue(look);
   const size = width - RING * 4;
 
   return (
     <Tappable
       role="radio"
       label={useProLabel(name, locked)}
-      aria-checked={isChosen}
+      aria-checked={isSelected}
       onPress={onPress}
       style={[styles.thumbnail, { width }]}
     >
-      <View style={[styles.ring, isChosen && styles.chosen]}>
-        <View style={[styles.picture, { height: size }]}>
-          {drawnLook && <Artwork scene={scene} look={drawnLook} size={size} quality="thumbnail" />}
+      <View style={[styles.ring, isSelected && styles.selected]}>
+        <View accessibilityIgnoresInvertColors style={[styles.picture, { height: size }]}>
+          {deferredScene && (
+            <Artwork scene={deferredScene} look={deferredLook} size={size} quality="thumbnail" />
+          )}
         </View>
         {locked && (
           <View style={styles.lock}>
-            <Icon name="lock-closed" size={12} tone="onInverse" />
+            <Icon name="lock-closed" size={11} tone="onInverse" />
           </View>
         )}
       </View>
-      <AppText variant="tiny" tone={isChosen ? 'accent' : 'muted'} centered numberOfLines={1}>
+      <AppText variant="tiny" tone={isSelected ? 'accent' : 'muted'} centered numberOfLines={1}>
         {name}
       </AppText>
     </Tappable>
@@ -51,7 +54,7 @@ const useStyles = themed(({ colors, radius, space }) => ({
     borderColor: 'transparent',
     borderRadius: radius.control + RING * 2
   },
-  chosen: { borderColor: colors.accent },
+  selected: { borderColor: colors.accent },
   picture: {
     overflow: 'hidden',
     pointerEvents: 'none',
@@ -62,8 +65,8 @@ const useStyles = themed(({ colors, radius, space }) => ({
     position: 'absolute',
     right: -RING,
     bottom: -RING,
-    width: 26,
-    height: 26,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.inverse,

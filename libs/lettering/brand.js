@@ -9,7 +9,7 @@ const ACCENTED_LEADING = 1.24;
 /** What scenes letter with: `faces` by name (`bold` has the widest alphabet) and a brand name. */
 export function letteringFor(faces, title) {
   const name = tidyText(title).normalize('NFC');
-  const leading = /^[ -~’]*$/.test(name) ? TIGHT_LEADING : ACCENTED_LEADING;
+  const leading = /\p{M}/u.test(name.normalize('NFD')) ? ACCENTED_LEADING : TIGHT_LEADING;
 
   const faceFor = memoize(
     (wanted, text) => [faces[wanted], faces.bold].find((face) => face.covers(text)) ?? SYSTEM_FACE

@@ -1,6 +1,6 @@
 import { WHITE, colorDistance, contrastRatio, inkFor } from '../color/index.js';
 import { TEXT_RATIO, bestBy, legibleTone, worstRatio } from './legibility.js';
-import { chromaOf, lightnessOf, mix, shift } from './tones.js';
+import { chromaOf, lightenColor, lightnessOf, mix, shift } from './tones.js';
 
 const BRAND_ROLES = ['primary', 'secondary', 'accent'];
 export const ROLES = ['background', 'surface', 'text', ...BRAND_ROLES];
@@ -8,7 +8,7 @@ export const ROLES = ['background', 'surface', 'text', ...BRAND_ROLES];
 // A palette darker than this on average gets a dark background.
 const DARK_PALETTE = 0.52;
 // A surface is a quiet neighbor of the background; a light one must be as pale as paper.
-const SURFACE = { maxRatio: 1.5, maxChroma: 0.06, paperLightness: 0.94 };
+const SURFACE = { maxRatio: 1.5, maxChroma: 0.06, paperLightness: 0.94, minDistance: 1.5 };
 // A made-up text shade aims well past the minimum, as real body text does.
 const COMFORTABLE_RATIO = 9;
 // ΔE2000 under which two colors read as one.
@@ -31,7 +31,7 @@ export const unusedColors = (hexes, taken) =>
 export function fillInTone(hexes, { background, surface }, used) {
   const taken = [background, surface, ...used];
   const tones = hexes.flatMap((hex) => [
-    ...TINTS.map((amount) => mix(hex, WHITE, amount)),
+    ...TINTS.map((amount) => lightenColor(hex, amount)),
     ...SHADES.map((step) => shift(hex, step))
   ]);
   return bestBy(tones, (hex) => novelty(hex, taken));
@@ -60,7 +60,8 @@ function surfaceFor(background, spare) {
     const raised = shift(background, 0.07);
     return contrastRatio(raised, WHITE) >= TEXT_RATIO * 1.5 ? raised : shift(background, -0.1);
   }
-  return lightnessOf(background) > 0.98 ? shift(background, -0.035) : mix(background, WHITE, 0.8);
+  const tint = mix(background, WHITE, 0.8);
+  return colorDistance(tint, background) >= SURFACE.minDistance ? tint : shift(background, -0.035);
 }
 
 function textFor(hexes, grounds) {

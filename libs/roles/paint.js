@@ -13,18 +13,23 @@ const roundAndRound = (items) => (index) => items[index % items.length];
 
 function inksFor(hexes, { background, surface, text }, isTextChosen) {
   const candidates = [text, surface, ...hexes];
+  const lightest = bestBy(candidates, lightnessOf);
+  const darkest = bestBy(candidates, (hex) => -lightnessOf(hex));
 
-  /** The text color if it reads on `ground`, else a palette color, else a shade or tint of one. */
+  /**
+   * The text role if it passes on `ground`, else the palette color with the highest contrast, else
+   * a tint or shade of one. Only light text gets the lower `isLarge` minimum: at 3:1, dark text on a
+   * mid-tone passes WCAG but is visibly weak.
+   */
   const inkOn = memoize((ground, isLarge) => {
     // A text color that the user set is shown as it is, even where it is hard to read.
     if (isTextChosen && (ground === background || ground === surface)) return text;
     const ratio = (hex) => contrastRatio(hex, ground);
     if (ratio(text) >= TEXT_RATIO) return text;
     const strongest = bestBy(candidates, ratio);
-    if (ratio(strongest) >= (isLarge ? DISPLAY_RATIO : TEXT_RATIO)) return strongest;
-    const direction = inkFor(ground) === BLACK ? -1 : 1;
-    const nearest = bestBy(candidates, (hex) => direction * lightnessOf(hex));
-    return legibleTone(nearest, [ground], TEXT_RATIO);
+    if (ratio(strongest) >= TEXT_RATIO) return strongest;
+    if (isLarge && ratio(lightest) >= DISPLAY_RATIO) return lightest;
+    return legibleTone(inkFor(ground) === BLACK ? darkest : lightest, [ground], TEXT_RATIO);
   });
 
   return {

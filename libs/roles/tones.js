@@ -19,6 +19,24 @@ export function atLightness(hex, lightness, maxChroma = Infinity) {
   return oklchToHex({ l: Math.min(1, Math.max(0, lightness)), c: Math.min(c, maxChroma), h });
 }
 
+/**
+ * A tone in the hue of `hex`, whose OKLCH lightness and chroma are `amount` (0–1) of the way from
+ * `ground` to `hex`. Unlike `mix`, it does not turn gray when the two hues are opposite.
+ */
+export function blendKeepingHue(ground, hex, amount) {
+  const [from, to] = [hexToOklch(ground), hexToOklch(hex)];
+  const interpolate = (channel) => from[channel] + (to[channel] - from[channel]) * amount;
+  // The cap keeps a saturated ground from making the result more vivid than a tint of `hex`.
+  const chroma = Math.min(interpolate('c'), to.c * Math.sqrt(amount));
+  return oklchToHex({ l: interpolate('l'), c: chroma, h: to.h });
+}
+
+/** `hex` moved `amount` (0–1) of the way to white. It keeps more chroma than `mix` with white does. */
+export function lightenColor(hex, amount) {
+  const { l, c, h } = hexToOklch(hex);
+  return oklchToHex({ l: l + (1 - l) * amount, c: c * (1 - amount * 0.7), h });
+}
+
 // Below this, steps of OKLCH lightness are too small to see on a screen.
 const VISIBLE_FLOOR = 0.17;
 

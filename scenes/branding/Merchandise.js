@@ -48,7 +48,7 @@ function Shirt({ paint, copy }) {
         stroke={apart(paint.background, 0.45)}
         width={4}
       />
-      <Shape d="M-120 30L0-18L120 30" stroke={timber(paint)} width={15} />
+      <Shape d="M-104 34L0-14L104 34" stroke={timber(paint)} width={15} />
       <Shape d="M-52 0Q0 10 52 0V50H-52Z" fill={shift(primary, -0.14)} />
       <Solid d={SHIRT} fill={primary} finish={CLOTH} lift={20}>
         {range(3).map((n) => (

@@ -4,7 +4,6 @@ import {
   Brand,
   Label,
   Mark,
-  POOL,
   Place,
   Rule,
   Shape,
@@ -18,7 +17,6 @@ import {
   graphite,
   lighting,
   mix,
-  oval,
   paving,
   range,
   rect,
@@ -102,7 +100,7 @@ function Easel({ paint, copy }) {
   const wood = timber(paint);
   return (
     <Place at={[640, 566]}>
-      <Shape d={oval(70, 196, 100, 12)} fill={POOL} />
+      <Shape d="M-2 199L30 180H150L120 199Z" fill={BLACK} opacity={0.14} />
       <Shape d="M24 8L30 182M104 8L130 182" stroke={shift(wood, -0.18)} width={7} />
       <Shape d="M12 4L0 196M108 4L114 196" stroke={wood} width={8} />
       <Shape d="M12 4H108L113 160H2Z" fill={graphite(paint)} stroke={wood} width={8} />

@@ -16,6 +16,7 @@ import {
   sumOf,
   times
 } from '../kit/index.js';
+import DataShape from '../props/DataShape.js';
 import Donut from '../props/Donut.js';
 import Legend from '../props/Legend.js';
 import Pill from '../props/Pill.js';
@@ -41,8 +42,7 @@ const ORDERS = [
 
 function Figure({ paint, index, figure: [name, value, change] }) {
   const fill = [paint.secondary, paint.surface, paint.surface][index];
-  const stroke =
-    index === 0 ? paint.inkOn(fill) : paint.tintOn(fill, paint.nth(index * 2 - 2), true);
+  const stroke = index === 0 ? paint.inkOn(fill) : paint.tintOn(fill, paint.nth(index - 1), true);
   return (
     <Box at={[124 + index * 220, 116, 204, 124]} r={18} fill={fill} lift={6}>
       <Label at={[20, 32]} size={13} text={name} />
@@ -65,8 +65,9 @@ function Figure({ paint, index, figure: [name, value, change] }) {
 }
 
 function Revenue({ paint, copy }) {
+  const seriesColors = [paint.primary, paint.secondary];
   // Thin lines need the contrast of large type.
-  const color = (index) => paint.tintOn(paint.surface, paint.nth(index * 2), true);
+  const color = (index) => paint.tintOn(paint.surface, seriesColors[index], true);
   const points = spread(62, 556, THIS_YEAR);
   const [x, y] = points[7];
   return (
@@ -75,8 +76,8 @@ function Revenue({ paint, copy }) {
       <Legend at={[200, 35]} step={[100, 0]} size={12} names={copy.years} colorAt={color} />
       <Rule d={times(4, (n) => `M62 ${74 + n * 50}H618`)} opacity={0.1} />
       <Label at={[50, 78]} size={11} leading={50 / 11} align="end" soft text={copy.scale} />
-      <Shape d={`${curve(points)}V224H62Z`} fill={down(fade(color(0), 0.45, 0.02))} />
-      <Shape d={curve(spread(62, 556, LAST_YEAR))} stroke={color(1)} width={3.5} />
+      <Shape d={`${curve(points)}V224H62Z`} fill={down(fade(paint.primary, 0.55, 0.02))} />
+      <Shape d={curve(spread(62, 556, LAST_YEAR))} stroke={color(1)} width={3.5} dash={[7, 9]} />
       <Shape d={curve(points)} stroke={color(0)} width={4.5} />
       <Rule d={`M${x} ${y}V224`} opacity={0.35} />
       <Shape d={circle(x, y, 7)} fill={paint.surface} stroke={color(0)} width={4} />
@@ -145,7 +146,7 @@ export default function Dashboard({ paint, copy }) {
       <Box at={[474, 536, 294, 232]} r={18} fill={surface} lift={6}>
         <Label at={[22, 36]} size={17} face="bold" text={copy.orders} />
         {range(3).map((part) => (
-          <Shape
+          <DataShape
             key={part}
             d={times(7, (day) => block(day, part))}
             fill={color(paint.series.length > 5 ? part + 3 : part)}

@@ -15,6 +15,7 @@ import {
   sumOf,
   times
 } from '../kit/index.js';
+import DataShape from '../props/DataShape.js';
 import Legend from '../props/Legend.js';
 
 const CENTER = [474, 464];
@@ -23,8 +24,8 @@ const HUB = 86;
 const REACH = 176;
 
 function cropIn(week, crop, crops) {
-  const season = Math.cos((week / WEEKS - 0.3 - (crop / crops) * 0.62) * 2 * Math.PI);
-  return 0.16 + Math.max(0, season) ** 2 * (1 + 0.22 * Math.sin(week * 1.7 + crop * 2));
+  const season = Math.cos((week / WEEKS - 0.24 - (crop / crops) * 0.84) * 2 * Math.PI);
+  return 0.13 + Math.max(0, season) ** 3 * (1 + 0.22 * Math.sin(week * 1.7 + crop * 2));
 }
 
 /** For each crop, its share of every week's bar. */
@@ -46,7 +47,7 @@ function barsFor(crops) {
   );
 }
 
-const rememberedBars = memoize(barsFor);
+const getBarPaths = memoize(barsFor);
 
 export default function YearWheel({ paint, copy }) {
   const { surface, primary } = paint;
@@ -71,8 +72,8 @@ export default function YearWheel({ paint, copy }) {
           d={spokes(...CENTER, HUB, 272, 12) + times(3, (n) => circle(...CENTER, 132 + n * 46))}
           opacity={0.12}
         />
-        {rememberedBars(crops.length).map((d, crop) => (
-          <Shape key={crop} d={d} fill={paint.nth(crop)} />
+        {getBarPaths(crops.length).map((d, crop) => (
+          <DataShape key={crop} d={d} fill={paint.nth(crop)} />
         ))}
         <Label
           at={[CENTER[0], CENTER[1] + 10]}

@@ -8,6 +8,7 @@ import {
   Rule,
   Shape,
   apart,
+  blendKeepingHue,
   circle,
   mix,
   rect,
@@ -15,6 +16,7 @@ import {
   steel,
   times
 } from '../kit/index.js';
+import DataShape from '../props/DataShape.js';
 import Lockup from '../props/Lockup.js';
 import Phone from '../props/Phone.js';
 import Pill from '../props/Pill.js';
@@ -42,7 +44,7 @@ function BankCard({ paint, copy }) {
 
 function Accounts({ paint, copy }) {
   const { surface, primary } = paint;
-  const well = mix(surface, primary, 0.14);
+  const well = blendKeepingHue(surface, primary, 0.14);
   return (
     <>
       <Lockup at={[20, 54, 214, 42]} size={19} tint={primary} />
@@ -97,9 +99,8 @@ function Spending({ paint, copy }) {
             <Label at={[0, 0]} size={13} face="bold" text={name} />
             <Label at={[248, 0]} size={12} align="end" soft text={left} />
             <Box at={[0, 10, 248, 10]} r={5} fill={apart(surface, 0.06)} />
-            <Box
-              at={[0, 10, 248 * BUDGET_USED[index], 10]}
-              r={5}
+            <DataShape
+              d={rect(0, 10, 248 * BUDGET_USED[index], 10, 5)}
               fill={paint.shapesOn(surface)(index + 1)}
             />
           </Place>

@@ -12,10 +12,10 @@ import {
   Shape,
   WHITE,
   apart,
+  blendKeepingHue,
   circle,
   graphite,
   line,
-  mix,
   range,
   sector,
   shift,
@@ -106,7 +106,7 @@ function NowPlaying({ paint, copy }) {
       <Pictogram at={[210, 516]} name="skip" />
       <Pictogram at={[32, 516]} name="swap" size={18} soft />
       <Pictogram at={[260, 516]} name="plus" size={18} soft />
-      <Box at={[18, 564, 256, 50]} r={25} fill={mix(surface, primary, 0.14)}>
+      <Box at={[18, 564, 256, 50]} r={25} fill={blendKeepingHue(surface, primary, 0.14)}>
         <Shape d={circle(26, 25, 17)} fill={paint.accent} />
         <Mark at={[26, 25]} size={17} on={paint.accent} />
         <Label at={[54, 21]} size={10} soft text={copy.upNext} />

@@ -8,8 +8,10 @@ import {
   apart,
   arc,
   arch,
+  atLightness,
   circle,
-  mix,
+  isDark,
+  lightnessOf,
   times
 } from '../kit/index.js';
 import Lockup from '../props/Lockup.js';
@@ -42,11 +44,18 @@ function Hero({ paint, copy }) {
   );
 }
 
+/** A light, low-chroma tone of `productColor` that the product contrasts with. */
+function getBackdropColor(productColor, surface) {
+  const isPaleProduct = lightnessOf(productColor) > 0.9;
+  return atLightness(productColor, isPaleProduct || isDark(surface) ? 0.8 : 0.94, 0.025);
+}
+
 function Product({ paint, index, name, price }) {
   const fill = paint.colors[(index + 3) % paint.colors.length];
+  const backdrop = getBackdropColor(fill, paint.surface);
   return (
     <Place at={[36 + index * 164, 500]}>
-      <Box at={[0, 0, 148, 140]} r={10} fill={mix(apart(paint.surface, 0.03), fill, 0.18)}>
+      <Box at={[0, 0, 148, 140]} r={10} fill={backdrop}>
         <Vase
           at={[74, 124]}
           scale={0.7}

@@ -11,6 +11,7 @@ import {
   Solid,
   WHITE,
   apart,
+  blendKeepingHue,
   chalk,
   circle,
   down,
@@ -27,6 +28,7 @@ import {
   steel,
   times
 } from '../kit/index.js';
+import DataShape from '../props/DataShape.js';
 import Lockup from '../props/Lockup.js';
 
 const STRAP =
@@ -141,9 +143,9 @@ export default function Widgets({ paint, copy }) {
             key={name}
             at={[150, 20 + index * 53, 224, 46]}
             r={12}
-            fill={mix(surface, paint.nth(index + 2), 0.22)}
+            fill={blendKeepingHue(surface, paint.nth(index + 2), 0.16)}
           >
-            <Shape d={circle(21, 23, 8)} fill={paint.nth(index + 2)} />
+            <DataShape d={circle(21, 23, 8)} fill={paint.nth(index + 2)} />
             <Label at={[40, 28]} size={14} face="bold" text={name} />
             <Label at={[210, 28]} size={12} align="end" soft text={when} />
           </Box>

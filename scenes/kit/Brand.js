@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import Label, { ALIGN } from './Label.js';
-import { LetteringContext } from './stage.js';
+import { LetteringContext } from './contexts.js';
 
 /** The palette's title, as large as it fits in `[x, y, width, height]`, up to `size`. */
 export default function Brand(props) {

@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { EM } from '../../libs/lettering/index.js';
 import Shape from './Shape.js';
 import SystemLine from './SystemLine.js';
-import { LetteringContext } from './stage.js';
+import { LetteringContext } from './contexts.js';
 import useInk from './useInk.js';
 
 export const ALIGN = { start: 0, middle: 0.5, end: 1 };

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import Shape from './Shape.js';
 import { circle, leaf, rect, sector, times } from './paths.js';
-import { LetteringContext } from './stage.js';
+import { LetteringContext } from './contexts.js';
 import useInk from './useInk.js';
 
 // Each fills a box of 100 around the origin.

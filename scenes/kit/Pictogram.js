@@ -30,7 +30,8 @@ const FILLED = {
 
 export default function Pictogram(props) {
   const { at, name, size = 24 } = props;
-  const ink = useInk(props, Infinity);
+  // Size 0 selects the color of small text, so that an icon matches the label beside it.
+  const ink = useInk(props, props.tint ? Infinity : 0);
   const matrix = [size / 24, 0, 0, size / 24, ...at];
   if (FILLED[name]) return <Shape d={FILLED[name]} fill={ink} matrix={matrix} />;
   return <Shape d={OUTLINED[name]} stroke={ink} width={2.1} matrix={matrix} />;

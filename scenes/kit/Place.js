@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { DEGREE } from './paths.js';
-import { GroundContext } from './stage.js';
+import { GroundContext } from './contexts.js';
 
 function Clipped({ d, children }) {
   const id = useId();

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { EM } from '../../libs/lettering/index.js';
 import Shape from './Shape.js';
-import { LetteringContext } from './stage.js';
+import { LetteringContext } from './contexts.js';
 import useInk from './useInk.js';
 
 /** Capitals that run right round a circle, as on a seal. */

@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { BLACK } from '../../libs/color/index.js';
 import Shape from './Shape.js';
 import { range } from './paths.js';
-import { StageContext } from './stage.js';
+import { RenderContext } from './contexts.js';
 
 const DARKNESS = 0.24;
 // Any fainter, and a layer would round to nothing in eight bits.
@@ -13,7 +13,7 @@ const MAX_LAYERS = 22;
  * `d` is the outline, or a function that draws it grown by a margin.
  */
 export default function Shadow({ d, lift }) {
-  const { shadowDensity } = useContext(StageContext);
+  const { shadowDensity } = useContext(RenderContext);
   const layers = Math.min(MAX_LAYERS, Math.ceil(lift * shadowDensity));
   return range(layers).map((layer) => {
     const fall = lift * ((layer + 1) / layers) ** 1.5;

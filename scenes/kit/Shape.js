@@ -1,42 +1,50 @@
-import { useContext, useId } from 'react';
-import { Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
-import { StageContext } from './stage.js';
+import { memo, useContext, useId } from 'react';
+import { Defs, Path } from 'react-native-svg';
+import Gradient from './Gradient.js';
+import { RenderContext } from './contexts.js';
+import { SHARED_GRADIENTS } from './light.js';
 
-const GRADIENTS = {
-  across: [LinearGradient, { x1: '0%', y1: '0%', x2: '100%', y2: '0%' }],
-  down: [LinearGradient, { x1: '0%', y1: '0%', x2: '0%', y2: '100%' }],
-  outward: [RadialGradient, { cx: '50%', cy: '50%', r: '50%' }]
-};
-
-function GradientShape({ d, gradient, see }) {
-  const id = useId();
-  const [Gradient, geometry] = GRADIENTS[gradient.kind];
+function GradientPath({ d, gradient }) {
+  const { idPrefix } = useContext(RenderContext);
+  const localId = useId();
+  const sharedIndex = SHARED_GRADIENTS.indexOf(gradient);
+  if (sharedIndex >= 0) return <Path d={d} fill={`url(#${idPrefix}${sharedIndex})`} />;
   return (
     <>
       <Defs>
-        <Gradient id={id} {...geometry}>
-          {gradient.stops.map(({ offset, color, opacity }) => (
-            <Stop key={offset} offset={offset} stopColor={see(color)} stopOpacity={opacity} />
-          ))}
-        </Gradient>
+        <Gradient id={localId} gradient={gradient} />
       </Defs>
-      <Path d={d} fill={`url(#${id})`} />
+      <Path d={d} fill={`url(#${localId})`} />
     </>
   );
 }
 
-/** Every mark in a scene is one of these, so the color-vision view is applied here alone. */
-export default function Shape({ d, fill, stroke, width = 1, cap = 'round', opacity, matrix }) {
-  const { see } = useContext(StageContext);
+/** One path in the current color-vision view. `fill` is a color or a gradient from light.js. */
+function Shape({ d, fill, stroke, width = 1, cap = 'round', dash, opacity, matrix }) {
+  const { simulateColor } = useContext(RenderContext);
   if (!d) return null;
-  if (fill?.stops) return <GradientShape d={d} gradient={fill} see={see} />;
+  if (fill?.stops) return <GradientPath d={d} gradient={fill} />;
 
-  const paint = { fill: fill ? see(fill) : 'none' };
+  const attributes = { fill: fill ? simulateColor(fill) : 'none' };
   if (stroke) {
-    Object.assign(paint, { stroke: see(stroke), strokeWidth: width });
-    Object.assign(paint, { strokeLinecap: cap, strokeLinejoin: 'round' });
+    attributes.stroke = simulateColor(stroke);
+    attributes.strokeWidth = width;
+    attributes.strokeLinecap = cap;
+    attributes.strokeLinejoin = 'round';
   }
-  if (opacity) paint[fill ? 'fillOpacity' : 'strokeOpacity'] = opacity;
-  if (matrix) paint.transform = matrix;
-  return <Path d={d} {...paint} />;
+  if (dash) attributes.strokeDasharray = dash;
+  if (opacity) attributes[fill ? 'fillOpacity' : 'strokeOpacity'] = opacity;
+  if (matrix) attributes.transform = matrix;
+  return <Path d={d} {...attributes} />;
 }
+
+// `matrix` is a new array on every render, so arrays are compared by value.
+const areValuesEqual = (previous, next) =>
+  Array.isArray(previous) && Array.isArray(next)
+    ? previous.length === next.length && previous.every((item, index) => item === next[index])
+    : previous === next;
+
+const arePropsEqual = (previous, next) =>
+  Object.keys({ ...previous, ...next }).every((key) => areValuesEqual(previous[key], next[key]));
+
+export default memo(Shape, arePropsEqual);

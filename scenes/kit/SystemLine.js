@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { Platform } from 'react-native';
 import { TSpan, Text } from 'react-native-svg';
 import { SYSTEM_FACE, isRightToLeft } from '../../libs/lettering/index.js';
-import { StageContext } from './stage.js';
+import { RenderContext } from './contexts.js';
 
 const FAMILY = Platform.select({ ios: 'System', default: 'sans-serif' });
 const MIRRORED = { start: 'end', middle: 'middle', end: 'start' };
@@ -23,11 +23,11 @@ function inPhoneBox(x, size, text, align) {
 
 /** A line in a script that our typefaces lack, set in the system's own. */
 export default function SystemLine({ at: [x, y], size, text, align, ink }) {
-  const { see } = useContext(StageContext);
+  const { simulateColor } = useContext(RenderContext);
   const position =
     Platform.OS === 'web' ? { x, textAnchor: align } : inPhoneBox(x, size, text, align);
   return (
-    <Text fill={see(ink)} fontFamily={FAMILY} fontSize={size} fontWeight="bold">
+    <Text fill={simulateColor(ink)} fontFamily={FAMILY} fontSize={size} fontWeight="bold">
       <TSpan y={y} {...position}>
         {text}
       </TSpan>

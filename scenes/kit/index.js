@@ -1,5 +1,13 @@
 export { BLACK, WHITE } from '../../libs/color/index.js';
-export { apart, atLightness, lightnessOf, mix, shift } from '../../libs/roles/index.js';
+export {
+  apart,
+  atLightness,
+  blendKeepingHue,
+  isDark,
+  lightnessOf,
+  mix,
+  shift
+} from '../../libs/roles/index.js';
 export { default as Box } from './Box.js';
 export { default as Brand } from './Brand.js';
 export { default as Label } from './Label.js';

@@ -4,11 +4,7 @@ import { BLACK, WHITE } from '../../libs/color/index.js';
 const gradient = (kind) => (stops) => ({ kind, stops });
 export const across = gradient('across');
 export const down = gradient('down');
-export const outward = gradient('outward');
-
-/** Evenly spaced stops of solid color. */
-export const blend = (...colors) =>
-  colors.map((color, index) => ({ offset: index / (colors.length - 1), color, opacity: 1 }));
+const outward = gradient('outward');
 
 export const fade = (color, ...opacities) =>
   opacities.map((opacity, index) => ({ offset: index / (opacities.length - 1), color, opacity }));
@@ -42,3 +38,6 @@ export const GLOSS_ROUND = across(
 export const PAPER = down(lighting({ 0: 0.07, 100: -0.06 }));
 export const GLOW = outward(fade(WHITE, 0.24, 0.17, 0.07, 0.02, 0));
 export const POOL = outward(fade(BLACK, 0.5, 0.36, 0.16, 0.04, 0));
+
+/** Artwork defines these once, so a shape that uses one adds no gradient node. */
+export const SHARED_GRADIENTS = [MATTE_ROUND, GLOSS_ROUND, PAPER, POOL];

@@ -10,5 +10,8 @@ export const steel = ({ background }) => atLightness(background, 0.84, 0.008);
 export const chalk = ({ background }) => atLightness(background, 0.97, 0.01);
 export const timber = ({ background }) => mix(OAK, background, 0.25);
 export const foliage = ({ secondary }) => mix(LEAF, secondary, 0.15);
+/** The surface role for plinths, lightened on a dark palette so that products separate from it. */
+export const getStoneColor = ({ surface }) =>
+  isDark(surface) ? atLightness(surface, 0.66, 0.03) : surface;
 export const paving = ({ background }) =>
   atLightness(background, isDark(background) ? 0.34 : 0.8, 0.015);

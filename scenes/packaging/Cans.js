@@ -9,12 +9,15 @@ import {
   Shape,
   Solid,
   WHITE,
+  apart,
   arc,
+  blendKeepingHue,
   chalk,
   circle,
   drum,
+  getStoneColor,
   leaf,
-  mix,
+  lightnessOf,
   oval,
   polar,
   sector,
@@ -60,6 +63,7 @@ function Can({ paint, at, scale, index, copy }) {
   const metal = steel(paint);
   const color = paint.shapesOn(fill);
   const water = color(paint.colors.length > 4 ? 2 + index : 2);
+  const pith = lightnessOf(color(0)) > 0.9 ? fill : chalk(paint);
   return (
     <Place at={at} scale={scale}>
       <Shape d={oval(16, 404, 136, 20)} fill={POOL} />
@@ -71,7 +75,7 @@ function Can({ paint, at, scale, index, copy }) {
           d={leaf(-30, 262, 74, -52) + leaf(30, 256, 72, 48) + leaf(36, 280, 66, 84)}
           fill={color(1)}
         />
-        <Slice at={[0, 262]} radius={60} turn={12} rind={color(0)} pith={chalk(paint)} />
+        <Slice at={[0, 262]} radius={60} turn={12} rind={color(0)} pith={pith} />
         <Shape d={`${wave(-125, 302, 50, 18, 5)}V420H-125Z`} fill={water} />
         <Label
           at={[0, 352]}
@@ -97,14 +101,14 @@ function Can({ paint, at, scale, index, copy }) {
 }
 
 export default function Cans({ paint, copy }) {
-  const { background, surface, primary } = paint;
-
+  const { background, primary } = paint;
+  const stone = getStoneColor(paint);
   return (
     <>
-      <Room horizon={620} floor={mix(background, primary, 0.3)}>
+      <Room horizon={620} floor={blendKeepingHue(background, primary, 0.45)}>
         <Shape
           d={times(18, (n) => sector(400, 480, 1, 700, n * 20 - 5, n * 20 + 5))}
-          fill={mix(background, primary, 0.12)}
+          fill={apart(background, 0.035)}
         />
         <Shape d={circle(400, 400, 420)} fill={GLOW} />
       </Room>
@@ -113,20 +117,13 @@ export default function Cans({ paint, copy }) {
         opacity={0.35}
         width={1.8}
       />
-      <Plinth at={[158, 668]} radius={124} height={44} fill={surface} />
-      <Plinth at={[642, 668]} radius={124} height={44} fill={surface} />
+      <Plinth at={[158, 668]} radius={124} height={44} fill={stone} />
+      <Plinth at={[642, 668]} radius={124} height={44} fill={stone} />
       <Can paint={paint} copy={copy} index={1} at={[158, 278]} scale={0.96} />
       <Can paint={paint} copy={copy} index={2} at={[642, 278]} scale={0.96} />
-      <Plinth at={[400, 622]} radius={150} height={122} fill={surface} />
+      <Plinth at={[400, 622]} radius={150} height={122} fill={stone} />
       <Can paint={paint} copy={copy} index={0} at={[400, 120]} scale={1.24} />
-      <Label
-        at={[400, 716]}
-        size={26}
-        face="italic"
-        align="middle"
-        on={surface}
-        text={copy.slogan}
-      />
+      <Label at={[400, 716]} size={26} face="italic" align="middle" on={stone} text={copy.slogan} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { colorDistance } from '../../libs/color/index.js';
 import {
   BLACK,
   Box,
@@ -14,6 +15,7 @@ import {
   apart,
   circle,
   grid,
+  isDark,
   leaf,
   lighting,
   line,
@@ -63,10 +65,21 @@ const FOLIAGE = [
   [108, 300, 120, 54]
 ];
 
+// The ΔE2000 at which the ground separates from the table under it and the leaves on it.
+const MIN_GROUND_DISTANCE = 19;
+
+function getIllustrationGround(paint, barIndex) {
+  const neighbors = [paint.background, paint.primary, paint.secondary, paint.accent];
+  const candidates = paint.colors.filter((hex) =>
+    neighbors.every((neighbor) => colorDistance(hex, neighbor) >= MIN_GROUND_DISTANCE)
+  );
+  if (candidates.length > 0) return candidates[barIndex % candidates.length];
+  return isDark(paint.surface) && isDark(paint.primary) ? paint.text : paint.surface;
+}
+
 /** A cacao pod among its leaves, in a box of 216 × 288. */
 function Cacao({ paint, index }) {
-  const spare = paint.colors.slice(3);
-  const ground = spare[index % spare.length] ?? paint.surface;
+  const ground = getIllustrationGround(paint, index);
   const [pod, ...greens] = range(3).map((n) => paint.nth((index + n) % 3));
   const veins = ([x, y, length, angle]) =>
     line([[x, y], polar(x, y, length * 0.9, angle)]) +
@@ -104,10 +117,10 @@ function Wrapper({ paint, at, index, torn = 0, copy }) {
         <Cacao paint={paint} index={index} />
       </Place>
       <Place at={[0, top]}>
-        <Box at={[0, 0, 216, 26]} fill={paint.text}>
+        <Box at={[0, 0, 216, 26]} fill={isDark(paint.text) ? paint.text : paint.surface}>
           <Label at={[108, 16.5]} size={9} align="middle" caps text={copy.kind} />
         </Box>
-        <Brand at={[18, 42, 180, 84]} size={38} face="serif" valign="start" />
+        <Brand at={[18, 42, 180, 84]} size={46} face="serif" />
         <Rule d="M18 142H198" opacity={0.5} />
         <Label at={[18, 170]} size={14} face="bold" leading={1.3} text={flavor} />
         <Label at={[198, 190]} size={40} face="poster" align="end" text={strength} />

@@ -15,6 +15,7 @@ import {
   WHITE,
   across,
   apart,
+  blendKeepingHue,
   chalk,
   circle,
   curve,
@@ -23,7 +24,6 @@ import {
   fade,
   graphite,
   lighting,
-  mix,
   oval,
   shift,
   spokes,
@@ -123,7 +123,7 @@ export default function Coffee({ paint, copy }) {
   return (
     <>
       <Room horizon={590} floor={apart(background, 0.07)}>
-        <Shape d={circle(470, 360, 300)} fill={mix(background, paint.accent, 0.4)} />
+        <Shape d={circle(470, 360, 300)} fill={blendKeepingHue(background, paint.accent, 0.4)} />
         <Sprig at={[850, 300]} turn={-48} scale={1.9} fill={BLACK} opacity={0.06} />
       </Room>
       <Pouch

@@ -15,11 +15,12 @@ import {
   WHITE,
   apart,
   arch,
+  blendKeepingHue,
   chalk,
   circle,
   drum,
+  getStoneColor,
   graphite,
-  mix,
   oval,
   rect,
   shift,
@@ -121,8 +122,9 @@ function Jar({ paint, copy }) {
 }
 
 export default function Skincare({ paint, copy }) {
-  const { background, surface } = paint;
-  const niche = mix(background, paint.secondary, 0.32);
+  const { background } = paint;
+  const stone = getStoneColor(paint);
+  const niche = blendKeepingHue(background, paint.secondary, 0.3);
   return (
     <>
       <Room horizon={640} floor={apart(background, 0.05)}>
@@ -132,9 +134,9 @@ export default function Skincare({ paint, copy }) {
         <Shape d={times(6, (n) => rect(680 + n * 22, 0, 9, 640))} fill={apart(background, 0.035)} />
         <Sprig at={[-40, 440]} turn={24} scale={1.8} fill={BLACK} opacity={0.07} />
       </Room>
-      <Plinth at={[306, 522]} radius={178} height={146} fill={surface} />
+      <Plinth at={[306, 522]} radius={178} height={146} fill={stone} />
       <Carton paint={paint} copy={copy} />
-      <Plinth at={[500, 628]} radius={124} height={84} fill={surface} />
+      <Plinth at={[500, 628]} radius={124} height={84} fill={stone} />
       <Dropper paint={paint} copy={copy} />
       <Tube paint={paint} copy={copy} />
       <Jar paint={paint} copy={copy} />

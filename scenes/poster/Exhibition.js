@@ -15,7 +15,9 @@ import {
   arch,
   down,
   fade,
+  getStoneColor,
   graphite,
+  isDark,
   mix,
   oval,
   rect,
@@ -48,7 +50,7 @@ function Bench({ paint }) {
   const { primary } = paint;
   return (
     <Place at={[196, 700]}>
-      <Shape d={oval(200, 78, 270, 18)} fill={POOL} />
+      <Shape d="M48 58H340L384 82H12Z" fill={BLACK} opacity={0.13} />
       <Shape d="M36 36V76M344 36V76M60 36V62M320 36V62" stroke={graphite(paint)} width={7} />
       <Shape
         d="M30-10H350L378 12H2Z"
@@ -70,7 +72,8 @@ function Bench({ paint }) {
 export default function Exhibition({ paint, copy }) {
   const { background, surface, secondary, accent } = paint;
   const floor = mix(timber(paint), background, 0.4);
-  const frame = graphite(paint);
+  const frame = isDark(background) ? timber(paint) : graphite(paint);
+  const stone = getStoneColor(paint);
   return (
     <>
       <Room horizon={690} floor={floor}>
@@ -105,9 +108,9 @@ export default function Exhibition({ paint, copy }) {
         <Label at={[12, 46]} size={9.5} leading={1.55} soft text={copy.caption} />
       </Box>
       <Shape d={oval(716, 730, 100, 13)} fill={POOL} />
-      <Shape d="M646 566L634 552H742L762 566Z" fill={shift(surface, 0.03)} />
-      <Shape d="M646 566L634 552V708L646 730Z" fill={shift(surface, -0.1)} />
-      <Box at={[646, 566, 116, 164]} fill={surface} finish={PAPER} />
+      <Shape d="M646 566L634 552H742L762 566Z" fill={shift(stone, 0.03)} />
+      <Shape d="M646 566L634 552V708L646 730Z" fill={shift(stone, -0.1)} />
+      <Box at={[646, 566, 116, 164]} fill={stone} finish={PAPER} />
       <Vase at={[698, 561]} scale={0.94} form={0} fill={accent} glaze={paint.shapesOn(accent)(0)} />
       <Bench paint={paint} />
     </>

@@ -1,22 +1,23 @@
 import {
+  BLACK,
   Box,
   Brand,
   Label,
   PAPER,
-  POOL,
   Place,
   Shape,
   WHITE,
   apart,
+  blendKeepingHue,
   chalk,
   circle,
   down,
   fade,
   graphite,
   grid,
+  isDark,
   leaf,
   mix,
-  oval,
   paving,
   polar,
   rect,
@@ -35,7 +36,7 @@ const SKYLINE = [
   [560, 210, 120],
   [668, 300, 140]
 ];
-const GLASS = down(fade(WHITE, 0.3, 0.12));
+const GLASS = down(fade(WHITE, 0.22, 0.08));
 
 function Bouquet({ paint, ground }) {
   const color = paint.shapesOn(ground);
@@ -88,10 +89,10 @@ function Street({ paint }) {
     );
   return (
     <Room horizon={690} floor={paving(paint)}>
-      <Shape d={circle(700, 170, 74)} fill={mix(background, paint.accent, 0.55)} />
+      <Shape d={circle(712, 152, 54)} fill={isDark(background) ? chalk(paint) : paint.accent} />
       <Shape
         d={SKYLINE.map(([x, y, width]) => rect(x, y, width, 690 - y)).join('')}
-        fill={mix(background, paint.secondary, 0.28)}
+        fill={blendKeepingHue(background, paint.secondary, 0.3)}
       />
       <Shape d={SKYLINE.map(windows).join('')} fill={background} opacity={0.7} />
     </Room>
@@ -105,8 +106,8 @@ export default function FlowerMarket({ paint, copy }) {
     <>
       <Street paint={paint} />
       <Box at={[0, 776, 800, 24]} fill={shift(paving(paint), -0.14)} />
-      <Shape d={oval(420, 746, 460, 20)} fill={POOL} />
-      <Shape d={rect(548, 70, 252, 610)} fill={GLASS} />
+      <Shape d="M120 746L164 728H800V746Z" fill={BLACK} opacity={0.14} />
+      <Shape d={rect(540, 68, 260, 612)} fill={GLASS} />
       <Shape d={times(12, (n) => circle(570 + n * 21, 470, 5))} fill={WHITE} opacity={0.7} />
       <Shape
         d={
@@ -130,7 +131,7 @@ export default function FlowerMarket({ paint, copy }) {
       </Box>
       <Box at={[112, 84, 436, 632]} r={16} fill={frame} stroke={shift(frame, 0.14)} lift={10}>
         <Box at={[18, 18, 400, 596]} r={4} fill={primary} finish={PAPER}>
-          <Brand at={[28, 22, 344, 46]} size={28} align="middle" />
+          <Brand at={[28, 20, 344, 42]} size={28} align="middle" />
           <Label at={[200, 134]} size={76} face="serif" align="middle" text={copy.headline} />
           <Label at={[200, 194]} size={68} face="italic" align="middle" text={copy.headlineEnd} />
           <Bouquet paint={paint} ground={primary} />

@@ -1,4 +1,4 @@
-import { Box, Label, Shape, circle, graphite, rect, shift, times } from '../kit/index.js';
+import { Box, Label, Shape, circle, graphite, isDark, rect, shift, times } from '../kit/index.js';
 
 const SCREEN = [9, 9, 292, 632];
 
@@ -8,7 +8,14 @@ export default function Phone({ paint, at, turn, fill, time, children }) {
   const ink = paint.inkOn(fill);
   const signal = times(4, (n) => rect(218 + n * 5, 27 - n * 2.4, 3.2, 4 + n * 2.4, 1));
   return (
-    <Box at={[...at, 310, 650]} r={50} fill={body} stroke={shift(body, 0.25)} lift={24} turn={turn}>
+    <Box
+      at={[...at, 310, 650]}
+      r={50}
+      fill={body}
+      stroke={shift(body, isDark(paint.background) ? 0.4 : 0.25)}
+      lift={24}
+      turn={turn}
+    >
       <Shape
         d={rect(-4, 130, 4, 44, 2) + rect(-4, 186, 4, 44, 2) + rect(310, 160, 4, 70, 2)}
         fill={body}

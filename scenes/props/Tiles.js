@@ -1,5 +1,5 @@
 import { seededRandom } from '../../libs/random/index.js';
-import { Shape, arch, circle, range, rect, sector, times } from '../kit/index.js';
+import { Shape, arch, circle, isDark, range, rect, sector, times } from '../kit/index.js';
 
 const corners = (radius, turn) => range(4).map((corner) => (corner === turn ? radius : 0));
 const quarter = (x, y, side, turn) => rect(x, y, side, side, corners(side, turn));
@@ -17,6 +17,8 @@ const MOTIFS = [
 export default function Tiles({ paint, at: [left, top], columns, rows, side, seed = 1 }) {
   const random = seededRandom(seed);
   const colors = [...new Set([...paint.colors, paint.background])];
+  // An all-dark pattern has too little contrast to read, so some motifs take the text role.
+  const isAllDark = colors.every(isDark);
   const [grounds, motifs] = [{}, {}];
   const add = (paths, color, d) => (paths[color] = (paths[color] ?? '') + d);
   const pick = (count) => Math.floor(random() * count);
@@ -26,11 +28,9 @@ export default function Tiles({ paint, at: [left, top], columns, rows, side, see
     const ground = colors[(column + row * 3 + seed) % colors.length];
     const motif = MOTIFS[(column * 3 + row * 5 + seed) % MOTIFS.length];
     add(grounds, ground, rect(x, y, side, side));
-    add(
-      motifs,
-      paint.foilsFor(ground)(pick(colors.length > 4 ? 3 : 2)),
-      motif(x, y, side, pick(4))
-    );
+    const motifColor = paint.foilsFor(ground)(pick(colors.length > 4 ? 3 : 2));
+    const isHighlight = isAllDark && (column + row * 2 + seed) % 5 === 0;
+    add(motifs, isHighlight ? paint.text : motifColor, motif(x, y, side, pick(4)));
   }
   // A hairline of each shape's own color hides the seams between tiles.
   return [...Object.entries(grounds), ...Object.entries(motifs)].map(([color, d], index) => (

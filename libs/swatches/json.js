@@ -8,7 +8,9 @@ import { refusal } from './refusals.js';
 
 const MAX_DEPTH = 64;
 const STARTS_AN_OBJECT = /^[\s[]*\{\s*(?:["“]|$)/;
-const VALUE_KEYS = /^(?:hex|hex_?code|code|colou?r|value|rgb)$/i;
+const HEX_KEY = /^(?:hex|hex_?code|colou?r)$/i;
+const GENERIC_VALUE_KEY = /^(?:code|value|rgb)$/i;
+const SIX_DIGIT_HEX = /^#?[0-9a-f]{6}$/i;
 const WRITTEN_AS_COLOR = /^\s*(?:#\w+|(?:rgb|hsl|hwb|lab|lch|oklab|oklch|color)a?\(.*\))\s*$/i;
 
 const isObject = (value) => typeof value === 'object' && value !== null;
@@ -43,8 +45,22 @@ function colorOfToken(value) {
   return color && { hex: color.hex, alpha: isFraction(alpha) ? alpha : 1 };
 }
 
-/** `{ r, g, b }` in bytes, or in fractions as Figma writes it. */
-function colorOfChannels({ r, g, b }) {
+const isSixDigitHex = (value) => typeof value === 'string' && SIX_DIGIT_HEX.test(value);
+
+/** A token without a `type` is a color if its `value` has the syntax of one. */
+function isColorToken(value, type) {
+  if (value?.colorSpace) return true;
+  if (type) return /colou?r/i.test(type);
+  return WRITTEN_AS_COLOR.test(textOrNull(value)) || isSixDigitHex(value);
+}
+
+/** True for `"hex": "0f8"` and `"code": "00ff88"`, but not for `"code": "404"`. */
+const isColorProperty = (key, value) =>
+  HEX_KEY.test(key) ||
+  (GENERIC_VALUE_KEY.test(key) && (isSixDigitHex(value) || WRITTEN_AS_COLOR.test(value)));
+
+/** `{ r, g, b }` or `{ red, green, blue }`, in bytes or, as Figma and Sketch write, in fractions. */
+function parseChannels({ red, green, blue, r = red, g = green, b = blue }) {
   if (![r, g, b].every((part) => typeof part === 'number' && part >= 0 && part <= 255)) return null;
   return { hex: [r, g, b].every(isFraction) ? fractionsToHex({ r, g, b }) : rgbToHex({ r, g, b }) };
 }
@@ -78,9 +94,7 @@ function collect(value) {
   function addToken(token, path, type) {
     hasTokens = true;
     const written = token.$value ?? token.value;
-    const isColor = type
-      ? type === 'color'
-      : WRITTEN_AS_COLOR.test(textOrNull(written)) || !!written?.colorSpace;
+    const isColor = isColorToken(written, type);
     const color = isColor && colorOfToken(written);
     if (color) findings.add(color, textOrNull(token.name) ?? nameOfToken(token, path));
     else if (isColor && !isKnownAlias(written, root)) findings.skip(path.join('.'));
@@ -96,20 +110,22 @@ function collect(value) {
     if (depth > MAX_DEPTH) throw refusal('tooDeep');
     const type = textOrNull(node.$type) ?? groupType;
     if ('$value' in node) return addToken(node, path, type);
-    if (textOrNull(node.value))
-      return addToken(node, path, textOrNull(node.type)?.toLowerCase() ?? type);
+    if (textOrNull(node.value)) return addToken(node, path, textOrNull(node.type) ?? type);
 
     const ownName = () => textOrNull(node.name) ?? path.join(' ');
-    const channels = colorOfChannels(node);
+    const channels = parseChannels(node);
     if (channels) return addLoose(channels, ownName());
+    // Digits without "#" could be an ID, unless every sibling value is a HEX value too.
+    const values = Object.values(node);
+    const isHexMap = values.length > 1 && values.every(isSixDigitHex) && /\D/.test(values.join(''));
     for (const [key, child] of Object.entries(node)) {
       if (key.startsWith('$') && key !== '$root') continue;
       const childPath = Array.isArray(node) || key === '$root' ? path : [...path, key];
       if (isObject(child)) visit(child, childPath, type, depth + 1);
-      else if (VALUE_KEYS.test(key) && colorOfToken(child))
+      else if (isColorProperty(key, child) && colorOfToken(child))
         addLoose(colorOfToken(child), ownName());
-      else if (WRITTEN_AS_COLOR.test(child)) {
-        const color = parseCssColor(child);
+      else if (isHexMap || WRITTEN_AS_COLOR.test(child)) {
+        const color = colorOfToken(child);
         if (color) addLoose(color, Array.isArray(node) ? null : childPath.join(' '));
         else findings.skip(child);
       }
@@ -136,6 +152,9 @@ function collect(value) {
 
 const count = (text, mark) => text.split(mark).length - 1;
 
+const removeCodeFence = (text) =>
+  text.startsWith('```') ? text.replace(/^```\w*|```$/g, '') : text;
+
 function parse(text) {
   try {
     return JSON.parse(text);
@@ -145,7 +164,8 @@ function parse(text) {
 }
 
 /** Null for text that is not JSON, or whose colors, if any, are not values of their own. */
-export function readJson(text) {
+export function readJson(rawText) {
+  const text = removeCodeFence(rawText.trim());
   if (!/^\s*(?:[[{]|\/[/*][^]*"\s*:)/.test(text.slice(0, 4000))) return null;
   let value = parse(text);
   if (value === undefined) {

@@ -74,5 +74,6 @@ export function writeProcreate({ title, slots }) {
     return { hue: h / 360, saturation: s, brightness: v, alpha: 1, colorSpace: 0 };
   });
   const json = JSON.stringify([{ name: title, swatches }]);
-  return zipSync({ [ENTRY]: strToU8(json) }, { mtime: ENTRY_DATE });
+  // The entry is at most 4 KB, so it is stored without compression.
+  return zipSync({ [ENTRY]: strToU8(json) }, { level: 0, mtime: ENTRY_DATE });
 }

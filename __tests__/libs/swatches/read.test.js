@@ -126,6 +126,15 @@ describe('tokens', () => {
     });
   });
 
+  test('the type matches in any case', () => {
+    expect(hexesIn('{"sea":{"$type":"COLOR","$value":"#2a9d8f"}}')).toEqual(['#2A9D8F']);
+  });
+
+  test('a Markdown code fence makes no difference', () => {
+    const fence = '```';
+    expect(read(`${fence}json\n${fileOf('tokens')}${fence}\n`)).toEqual(read(fileOf('tokens')));
+  });
+
   test('Tokens Studio, with comments and a trailing comma', () => {
     const text = `// was "a": "#111111"
       { "global": { "sea": { "value": "#2a9d8f", "type": "color" }, /* #222222 */

@@ -1,54 +1,48 @@
-// Reads colors out of text of no fixed form: a list, a table, code, a link, or a client's mail.
+// Reads colors from unstructured text: a list, a table, source code, a URL or prose.
 import { parseCssColor } from '../../color/css.js';
 import { startFindings } from '../findings.js';
 import { refusal } from '../refusals.js';
-import { chooseColors } from './judge.js';
-import { nameBeside } from './labels.js';
+import { removeAlternateNotations, removeRepeatedEntries } from './duplicates.js';
+import { nameDistinctColors } from './labels.js';
 import { readLines } from './lines.js';
-import { prepareText } from './prepare.js';
+import { normalizeCharacters, removeNonColorText } from './preprocess.js';
+import { selectColors, selectRgbTuples } from './select.js';
+import { extractTable } from './table.js';
 
-const ALPHA_FIRST = /<resources\b|<color name=[^<>]{1,200}>\s*#|^\s*; ?paint\.net/i;
-const MAX_NAME_LIST_LENGTH = 4000;
+// Markers of Android resources, XAML and Paint.NET palettes, which use #AARRGGBB.
+const ALPHA_FIRST_FORMAT =
+  /<resources\b|<color name=[^<>]{1,200}>\s*#|\bandroid:\w+=|\bx:Key=|^\s*; ?paint\.net/i;
+const MAX_KEYWORD_LIST_LENGTH = 4000;
 
-function nameOf(chosen, index) {
-  const { line, hex, start, end, before, after } = chosen[index];
-  const [previous, next] = [chosen[index - 1], chosen[index + 1]].map((other) =>
-    other?.line === line ? other : null
-  );
-  // A brand guide sets a name on its own line, above "HEX …".
-  const isUnderHeading =
-    /^\W*hex\W*$/i.test(before) && line.above && line.above !== chosen[index - 1]?.line;
-  return nameBeside({
-    before: previous ? before.slice(Math.max(0, before.length - (start - previous.end))) : before,
-    after: next ? after.slice(0, next.start - end) : after,
-    heading: isUnderHeading ? line.above.text : null,
-    isAlone: !previous && (!next || next.hex === hex)
-  });
-}
-
-/** "teal, gold, tomato": CSS names count when the text holds nothing else. */
-function addNameList(text, findings) {
-  if (text.length > MAX_NAME_LIST_LENGTH) return;
+/** Reads "teal, gold and tomato". Returns no entries if `text` contains any other word. */
+function parseKeywordList(text) {
+  if (text.length > MAX_KEYWORD_LIST_LENGTH) return [];
   const words = [...new Set(text.match(/[\p{L}\p{N}]+/gu))].filter((word) => word !== 'and');
-  if (words.every((word) => parseCssColor(word)?.alpha === 1)) {
-    words.forEach((word) => findings.add(parseCssColor(word), word));
-  }
+  const entries = words.map((name) => ({ color: parseCssColor(name), name }));
+  return entries.every(({ color }) => color?.alpha === 1) ? entries : [];
 }
 
-/** Each color is listed once, where it first appears. */
-export function readLooseText(raw) {
-  const text = prepareText(raw);
-  const chosen = chooseColors(readLines(text, ALPHA_FIRST.test(raw)), text);
+/** Lists each color once, in order of first occurrence. Table rows come first. */
+export function readLooseText(rawText) {
   const findings = startFindings();
-  const seen = new Set();
-  chosen.forEach((candidate, index) => {
-    if (!candidate.hex) findings.skip(candidate.text);
-    else if (!seen.has(candidate.hex)) findings.add(candidate, nameOf(chosen, index));
-    seen.add(candidate.hex);
-  });
-  if (chosen.length === 0) addNameList(text, findings);
+  const table = extractTable(normalizeCharacters(rawText));
+  const text = removeNonColorText(table.remainingText);
+  const lines = readLines(text, ALPHA_FIRST_FORMAT.test(rawText));
+  const candidates = selectColors(lines);
 
-  const found = findings.finish('text', null);
-  if (found.colors.length === 0) throw refusal('noColors');
-  return found;
+  for (const { color, value } of table.entries) if (!color.hex) findings.skip(value);
+  for (const candidate of candidates) if (!candidate.hex) findings.skip(candidate.text);
+
+  let entries = [
+    ...table.entries.filter(({ color }) => color.hex),
+    ...nameDistinctColors(removeAlternateNotations(candidates.filter(({ hex }) => hex)))
+  ];
+  if (table.entries.length === 0 && candidates.length === 0) {
+    entries = [...nameDistinctColors(selectRgbTuples(lines, text)), ...parseKeywordList(text)];
+  }
+  for (const { color, name } of removeRepeatedEntries(entries)) findings.add(color, name);
+
+  const result = findings.finish('text', null);
+  if (result.colors.length === 0) throw refusal('noColors');
+  return result;
 }

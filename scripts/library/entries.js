@@ -1,10 +1,11 @@
 import { entryIdFor } from '../../libs/library/entryId.js';
-import { generatedPalettes } from './generate/index.js';
-import { createNameBook } from './names/nameBook.js';
-import { createShelf } from './shelf.js';
-import { namedColors } from './sources/namedColors.js';
-import { publishedPalettes } from './sources/publishedPalettes.js';
-import { describe } from './tags/index.js';
+import { generatePalettes } from './generate/index.js';
+import { createNameRegistry } from './names/nameRegistry.js';
+import { createPaletteRegistry } from './paletteRegistry.js';
+import { loadNamedColors } from './sources/namedColors.js';
+import { loadPublishedPalettes } from './sources/publishedPalettes.js';
+import { addAssociatedWords } from './tags/associations.js';
+import { computeTags } from './tags/index.js';
 import { THEMES } from './themes.js';
 
 function toEntry(draft) {
@@ -15,7 +16,7 @@ function toEntry(draft) {
     name,
     hexes,
     colorCount: hexes.length,
-    ...describe(draft),
+    ...computeTags(draft),
     quality,
     source,
     theme: theme?.id ?? null
@@ -23,16 +24,16 @@ function toEntry(draft) {
 }
 
 /**
- * Every LibraryEntry, the same on every run. Each also carries what only the build reads: its
- * `source`, and the `quality`, `theme` and `fit` that ranking is packed from.
+ * Builds every LibraryEntry deterministically. Each also has build-only fields: its `source`, and
+ * the `quality`, `theme` and `fit` that ranking is computed from.
  */
 export function buildEntries() {
-  const nameBook = createNameBook();
-  const shelf = createShelf();
-  const colors = namedColors(nameBook);
-  return [
-    ...colors,
-    ...publishedPalettes(nameBook, shelf),
-    ...generatedPalettes(THEMES, colors, nameBook, shelf)
-  ].map(toEntry);
+  const nameRegistry = createNameRegistry();
+  const paletteRegistry = createPaletteRegistry();
+  const colors = loadNamedColors(nameRegistry);
+  const palettes = [
+    ...loadPublishedPalettes(nameRegistry, paletteRegistry),
+    ...generatePalettes(THEMES, colors, nameRegistry, paletteRegistry)
+  ];
+  return [...colors.map(toEntry), ...addAssociatedWords(palettes.map(toEntry), colors)];
 }

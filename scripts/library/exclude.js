@@ -1,8 +1,8 @@
 // Adds to the exclusions: node scripts/library/exclude.js name|phrase "Text" ["Text" ...]
 import { writeFileSync } from 'node:fs';
 import { stringify } from 'yaml';
-import { dataUrl, readData, spaced } from './data.js';
-import { EXCLUSIONS_FILE, LONGEST_PHRASE, fingerprint } from './exclusions.js';
+import { getDataUrl, readData, splitWords } from './data.js';
+import { EXCLUSIONS_FILE, LONGEST_PHRASE, hashName } from './exclusions.js';
 import { wordsOf } from '../../libs/search/words.js';
 
 const [kind, ...texts] = process.argv.slice(2);
@@ -15,8 +15,8 @@ if (kind === 'phrase' && texts.some((text) => wordsOf(text).length > LONGEST_PHR
   throw new Error(`A phrase has at most ${LONGEST_PHRASE} words. Exclude the whole name instead.`);
 }
 
-listed[kind] = [...new Set([...spaced(listed[kind]), ...texts.map(fingerprint)])].sort().join(' ');
+listed[kind] = [...new Set([...splitWords(listed[kind]), ...texts.map(hashName)])].sort().join(' ');
 writeFileSync(
-  dataUrl(EXCLUSIONS_FILE),
+  getDataUrl(EXCLUSIONS_FILE),
   `# Written by scripts/library/exclude.js.\n${stringify(listed, { lineWidth: 100 })}`
 );

@@ -1,57 +1,51 @@
 import { hexToLab, hexToOklch } from '../../libs/color/index.js';
 import { deltaE2000 } from '../../libs/color/lab.js';
+import { memoize } from '../../libs/memoize.js';
 
 const DEGREE = Math.PI / 180;
+// Scales the a and b axes of OKLab, so that distances weight hue above lightness.
+const CHROMA_AXIS_SCALE = 1.6;
 
-export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
-export const mean = (items, valueOf) => sum(items, valueOf) / items.length;
-
-/** Remembers what a function of one argument returned. */
-export function remembering(compute) {
-  const known = new Map();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key);
-  };
-}
-
-// OKLab with its color axes stretched, so that "nearest" minds hue more than lightness.
-const COLOR_STRETCH = 1.6;
-
-export const pointOf = ({ l, c, h }) => [
-  l,
-  COLOR_STRETCH * c * Math.cos(h * DEGREE),
-  COLOR_STRETCH * c * Math.sin(h * DEGREE)
-];
-
-export const squaredGap = (p, q) => (p[0] - q[0]) ** 2 + (p[1] - q[1]) ** 2 + (p[2] - q[2]) ** 2;
-
-/** A color with its conversions done once: OKLCH as l, c and h, a point, and CIELAB. */
-export const swatchOf = remembering((hex) => {
-  const oklch = hexToOklch(hex);
-  return { hex, ...oklch, point: pointOf(oklch), lab: hexToLab(hex) };
-});
-
-/** ΔE2000 between two swatches. */
-export const difference = ({ lab: p }, { lab: q }) => deltaE2000(p.l, p.a, p.b, q.l, q.a, q.b);
-
-/** ΔE2000 between the two most alike of these swatches. */
-export function closestPair(swatches, measure = difference) {
-  let closest = Infinity;
-  for (let second = 1; second < swatches.length; second++) {
-    for (let first = 0; first < second; first++) {
-      closest = Math.min(closest, measure(swatches[first], swatches[second]));
-    }
-  }
-  return closest;
-}
+export const sum = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
+export const mean = (items, getValue) => sum(items, getValue) / items.length;
 
 /** The item with the lowest cost; the first of them if several tie. */
-export function cheapest(items, costOf) {
-  let [best, lowest] = [undefined, Infinity];
+export function minBy(items, getCost) {
+  let minItem;
+  let minCost = Infinity;
   for (const item of items) {
-    const cost = costOf(item);
-    if (cost < lowest) [best, lowest] = [item, cost];
+    const cost = getCost(item);
+    if (cost < minCost) {
+      minItem = item;
+      minCost = cost;
+    }
   }
-  return best;
+  return minItem;
+}
+
+/** A color with cached conversions: OKLCH as `l`, `c` and `h`, a scaled OKLab `point`, and `lab`. */
+export const getSwatch = memoize((hex) => {
+  const { l, c, h } = hexToOklch(hex);
+  const radius = CHROMA_AXIS_SCALE * c;
+  const point = [l, radius * Math.cos(h * DEGREE), radius * Math.sin(h * DEGREE)];
+  return { hex, l, c, h, point, lab: hexToLab(hex) };
+});
+
+export function getSquaredDistance(first, second) {
+  const [x, y, z] = [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
+  return x * x + y * y + z * z;
+}
+
+/** ΔE2000 between two swatches. */
+export const getDeltaE = ({ lab: p }, { lab: q }) => deltaE2000(p.l, p.a, p.b, q.l, q.a, q.b);
+
+/** The smallest ΔE2000 between any two of `swatches`. */
+export function getMinDeltaE(swatches) {
+  let minDeltaE = Infinity;
+  for (let second = 1; second < swatches.length; second++) {
+    for (let first = 0; first < second; first++) {
+      minDeltaE = Math.min(minDeltaE, getDeltaE(swatches[first], swatches[second]));
+    }
+  }
+  return minDeltaE;
 }

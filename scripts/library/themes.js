@@ -1,30 +1,30 @@
 import { INDUSTRIES, MOODS, STYLES } from '../../constants/tags.js';
 import { nameKey } from '../../libs/search/words.js';
-import { commaSeparated, readDataFolder, spaced } from './data.js';
-import { pigmentNamed } from './pigments.js';
+import { splitPhrases, readDataDirectory, splitWords } from './data.js';
+import { getPigment } from './pigments.js';
 
 const TAGS = new Set([...MOODS, ...STYLES, ...INDUSTRIES]);
 
 function readTheme(title, { about, nouns, ...looks }, patterns) {
   const titled = (pattern) => pattern.replace('~', title);
-  const words = spaced(about);
+  const words = splitWords(about);
   return {
     id: nameKey(title),
     title,
     tags: words.filter((word) => TAGS.has(word)),
     aliases: words.filter((word) => !TAGS.has(word)),
-    phrases: spaced(nouns).map((noun) => `${title} ${noun}`),
+    phrases: splitWords(nouns).map((noun) => `${title} ${noun}`),
     patterns: Object.fromEntries(
-      Object.entries(patterns).map(([tone, line]) => [tone, commaSeparated(line).map(titled)])
+      Object.entries(patterns).map(([tone, line]) => [tone, splitPhrases(line).map(titled)])
     ),
     looks: Object.entries(looks).map(([name, ids]) => ({
       name: titled(name),
-      pigments: spaced(ids).map(pigmentNamed)
+      pigments: splitWords(ids).map(getPigment)
     }))
   };
 }
 
 /** What generated palettes are about. docs/library.md describes the files. */
-export const THEMES = readDataFolder('themes').flatMap(({ patterns, themes }) =>
+export const THEMES = readDataDirectory('themes').flatMap(({ patterns, themes }) =>
   Object.entries(themes).map(([title, theme]) => readTheme(title, theme, patterns))
 );

@@ -1,4 +1,4 @@
-# The paint box that themes are written in: family, then pairs of a name and its HEX.
+# The reference colors that themes are written in: a hue family, then pairs of an id and its HEX.
 white: >
   white FFFFFF snow F7F9FB porcelain F0F3F2 chalk F5F3EE ivory FBF6E9 cream F8EDD3 linen F1E8DC
   pearl F3ECE8 seashell FCEAE2 frost E8F2F7 dew E9F4E6 moonlight ECE9F6

@@ -1,62 +1,64 @@
-// A recipe is a set of pigments: most from one of the theme's looks, the rest their relatives.
+// A recipe is the list of swatches that a palette is made from: most belong to one of the theme's
+// looks, and the rest are substitutes that are compatible with it.
 import { hueGap } from '../../../libs/color/index.js';
 import { pickOne } from '../../../libs/random/index.js';
-import { PIGMENTS } from '../pigments.js';
-import { remembering } from '../swatch.js';
+import { listVariants } from './variants.js';
 
-const NEUTRAL_CHROMA = 0.04;
-const KIN = { hueGap: 15, chromaRatio: [0.45, 1.35], grayGap: 0.028, lightnessGap: 0.2 };
-const GUEST = { hueGap: 35, chromaRatio: 1.15 };
+// All values are OKLCH.
+const MAX_NEUTRAL_CHROMA = 0.04;
+const MIN_VIVID_CHROMA = 0.13;
+const MAX_HUE_DISTANCE = 28;
+const MAX_CHROMA_RATIO = 1.8;
+// How far a substitute may extend the look's lightness range: a pastel look gains no near-black.
+const LIGHTNESS_MARGIN = 0.1;
 
-// How many places a pigment can slip down its look's order, and so be the one left out.
-const ORDER_SLIP = 5;
-const GUEST_CHANCE = 0.55;
+// The random offset added to a pigment's index before the look is truncated.
+const INDEX_JITTER = 5;
+const SIBLING_PROBABILITY = 0.55;
 
-/** Lighter and darker pigments of the same hue and much the same strength. */
-const kinOf = remembering((pigment) =>
-  PIGMENTS.filter((other) => {
-    if (Math.abs(pigment.l - other.l) > KIN.lightnessGap) return false;
-    const [, a, b] = pigment.point;
-    if (Math.hypot(a - other.point[1], b - other.point[2]) < KIN.grayGap) return true;
-    const [weakest, strongest] = KIN.chromaRatio.map((ratio) => ratio * pigment.c);
-    return hueGap(pigment.h, other.h) < KIN.hueGap && other.c > weakest && other.c < strongest;
-  })
-);
+const isNeutral = ({ c }) => c < MAX_NEUTRAL_CHROMA;
+const isMidGray = (swatch) => isNeutral(swatch) && swatch.l > 0.36 && swatch.l < 0.88;
 
-const suits = (guest, pigments) =>
-  guest.c < NEUTRAL_CHROMA ||
-  (guest.c < GUEST.chromaRatio * Math.max(...pigments.map(({ c }) => c)) &&
-    pigments.some(({ c, h }) => c > NEUTRAL_CHROMA / 2 && hueGap(h, guest.h) < GUEST.hueGap));
+const areRelated = (first, second) =>
+  isNeutral(first) && isNeutral(second)
+    ? Math.abs(first.l - second.l) < 0.25
+    : hueGap(first.h, second.h) < MAX_HUE_DISTANCE &&
+      Math.max(first.c, second.c) < MAX_CHROMA_RATIO * Math.min(first.c, second.c);
 
-// A pastel look must not gain a near-black, nor a dark one a near-white.
-const LIGHTNESS_REACH = 0.12;
-
-/** What may join a look: `guests` from the theme's other looks, and `kin` from the paint box. */
-export function relativesOf(look, theme) {
-  const lightnesses = look.pigments.map(({ l }) => l);
-  const isNewAndInReach = (pigment) =>
-    !look.pigments.includes(pigment) &&
-    pigment.l > Math.min(...lightnesses) - LIGHTNESS_REACH &&
-    pigment.l < Math.max(...lightnesses) + LIGHTNESS_REACH;
+/** The substitutes for a look: `siblings` from the theme's other looks, and its own `variants`. */
+export function listSubstitutes({ pigments }, theme) {
+  const lightnesses = pigments.map(({ l }) => l);
+  // Mid grays make a saturated look muddy, unless the look already has one.
+  const allowsMidGray = pigments.some(isMidGray) || pigments.every(({ c }) => c < MIN_VIVID_CHROMA);
+  const isAllowed = (swatch) =>
+    !pigments.includes(swatch) &&
+    (allowsMidGray || !isMidGray(swatch)) &&
+    swatch.l > Math.min(...lightnesses) - LIGHTNESS_MARGIN &&
+    swatch.l < Math.max(...lightnesses) + LIGHTNESS_MARGIN;
   return {
-    guests: theme.looks
-      .flatMap(({ pigments }) => pigments)
-      .filter((guest) => isNewAndInReach(guest) && suits(guest, look.pigments)),
-    kin: look.pigments
-      .map((pigment) => kinOf(pigment).filter(isNewAndInReach))
-      .filter((relatives) => relatives.length > 0)
+    siblings: theme.looks
+      .flatMap((look) => look.pigments)
+      .filter((sibling) => isAllowed(sibling) && pigments.some((own) => areRelated(own, sibling))),
+    variants: pigments.flatMap((pigment) => listVariants(pigment)).filter(isAllowed)
   };
 }
 
-/** `count` pigments, of which up to `swaps` stand in for the look's own. Some may repeat. */
-export function drawRecipe({ look, relatives: { guests, kin }, count, swaps }, random) {
-  const kept = Math.min(count, look.pigments.length) - Math.floor(random() * (swaps + 1));
-  const own = look.pigments
-    .map((pigment, place) => ({ pigment, place: place + random() * ORDER_SLIP }))
-    .sort((a, b) => a.place - b.place)
-    .slice(0, kept)
+/**
+ * Samples `colorCount` swatches, replacing up to `maxSwapCount` of the look's pigments. The first
+ * pigment identifies the theme, so it is always kept. A substitute may be sampled twice.
+ */
+export function sampleRecipe({ look, substitutes, colorCount, maxSwapCount }, random) {
+  const { siblings, variants } = substitutes;
+  const swapCount = Math.floor(random() * (maxSwapCount + 1));
+  const keptPigments = look.pigments
+    .map((pigment, index) => ({ pigment, rank: index && index + random() * INDEX_JITTER }))
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, Math.min(colorCount, look.pigments.length) - swapCount)
     .map(({ pigment }) => pigment);
-  const drawRelative = () =>
-    pickOne(random, guests.length > 0 && random() < GUEST_CHANCE ? guests : pickOne(random, kin));
-  return [...own, ...Array.from({ length: count - own.length }, drawRelative)];
+  const sampleSubstitute = () =>
+    pickOne(random, siblings.length > 0 && random() < SIBLING_PROBABILITY ? siblings : variants);
+  return [
+    ...keptPigments,
+    ...Array.from({ length: colorCount - keptPigments.length }, sampleSubstitute)
+  ];
 }

@@ -1,74 +1,48 @@
+import { memoize } from '../../../libs/memoize.js';
 import { between } from '../../../libs/random/index.js';
-import { pigmentsIn } from '../pigments.js';
-import { mean, swatchOf } from '../swatch.js';
-import { pairsOf } from './described.js';
+import { readData, splitWords } from '../data.js';
+import { getPigment } from '../pigments.js';
+import { getSquaredDistance, getSwatch, mean, minBy } from '../swatch.js';
 
-// In mean OKLCH lightness and chroma.
-const LIGHT_FROM = 0.76;
-const DARK_BELOW = 0.52;
-const VIVID_FROM = 0.13;
-const MUTED_BELOW = 0.06;
+// Thresholds on a palette's mean OKLCH lightness and chroma.
+const MIN_LIGHT_LIGHTNESS = 0.76;
+const MAX_DARK_LIGHTNESS = 0.52;
+const MIN_VIVID_CHROMA = 0.13;
 
-const ADJECTIVES = {
-  vivid: ['Bright', 'Vivid'],
-  light: ['Soft', 'Pale', 'Airy'],
-  dark: ['Deep', 'Dusky'],
-  muted: ['Faded', 'Hushed']
-};
+// Each kind of name draws a random rank from its range, so kinds interleave but the best sort first.
+const RANK_RANGES = { phrase: [0, 1], pattern: [0.2, 3], color: [1.5, 4], fallback: [4, 5] };
+const NAMED_COLOR_COUNT = 2;
 
-function tonesOf(hexes) {
-  const swatches = hexes.map(swatchOf);
-  const [lightness, chroma] = [mean(swatches, ({ l }) => l), mean(swatches, ({ c }) => c)];
-  if (lightness < DARK_BELOW) return ['dark'];
-  if (chroma >= VIVID_FROM) return ['vivid'];
-  if (lightness >= LIGHT_FROM) return ['light'];
-  return chroma < MUTED_BELOW ? ['muted'] : [];
+const COLOR_TERMS = splitWords(readData('colorTerms.yaml')).map(getPigment);
+
+const findColorTerm = memoize((hex) => {
+  const { point } = getSwatch(hex);
+  return minBy(COLOR_TERMS, (term) => getSquaredDistance(term.point, point)).title;
+});
+
+function classifyTone(swatches) {
+  const lightness = mean(swatches, ({ l }) => l);
+  if (lightness < MAX_DARK_LIGHTNESS) return 'dark';
+  if (mean(swatches, ({ c }) => c) >= MIN_VIVID_CHROMA) return 'vivid';
+  return lightness >= MIN_LIGHT_LIGHTNESS ? 'light' : null;
 }
 
-// Each kind of name draws a place in line from its range, so the kinds mingle but the best lead.
-const PLACES = {
-  phrase: [0, 1],
-  pattern: [0.1, 3],
-  pigment: [0.2, 3],
-  adjective: [0.4, 3],
-  minorPigment: [3, 4],
-  longer: [3.5, 5]
-};
-
-/** Names for a theme's palette, best first. All hold the theme's title, so that search finds it. */
-export function themedNames(theme, hexes, random) {
-  const tones = tonesOf(hexes);
-  const adjectives = tones.flatMap((tone) => ADJECTIVES[tone]);
-  const patterns = ['any', ...tones].flatMap((tone) => theme.patterns[tone] ?? []);
-  const colors = pigmentsIn(hexes)
-    .map(({ title }) => title.replace(`${theme.title} `, ''))
-    .filter((color) => color !== theme.title);
-  const [leads, others] = [colors.slice(0, 2), colors.slice(2)];
-  const painted = (titles) =>
-    titles.flatMap((title) =>
-      patterns.filter((text) => text.includes('*')).map((text) => text.replace('*', title))
-    );
-  const placed = (names, [first, last]) =>
-    names.map((name) => ({ name, place: between(random, first, last) }));
-
-  return [
-    ...placed(theme.phrases, PLACES.phrase),
-    ...placed(
-      patterns.filter((text) => !text.includes('*')),
-      PLACES.pattern
-    ),
-    ...placed(painted(leads), PLACES.pigment),
-    ...placed(
-      adjectives.map((adjective) => `${adjective} ${theme.title}`),
-      PLACES.adjective
-    ),
-    ...placed(painted(others), PLACES.minorPigment),
-    ...placed(
-      theme.phrases.flatMap((phrase) => leads.map((title) => `${phrase} in ${title}`)),
-      PLACES.longer
+/** Candidate names for a palette, best first. Each contains the theme's title, for search. */
+export function listThemedNames(theme, hexes, random) {
+  const swatches = hexes.map((hex) => getSwatch(hex)).sort((a, b) => b.c - a.c);
+  const colorTerms = swatches.slice(0, NAMED_COLOR_COUNT).map(({ hex }) => findColorTerm(hex));
+  const patterns = [...theme.patterns.any, ...(theme.patterns[classifyTone(swatches)] ?? [])];
+  const fillColor = (pattern) => colorTerms.map((term) => pattern.replace('*', term));
+  const namesByKind = {
+    phrase: theme.phrases,
+    pattern: patterns.filter((pattern) => !pattern.includes('*')),
+    color: patterns.filter((pattern) => pattern.includes('*')).flatMap(fillColor),
+    fallback: theme.phrases.flatMap((phrase) => fillColor(`${phrase} in *`))
+  };
+  return Object.entries(namesByKind)
+    .flatMap(([kind, names]) =>
+      names.map((name) => ({ name, rank: between(random, ...RANK_RANGES[kind]) }))
     )
-  ]
-    .sort((a, b) => a.place - b.place)
-    .map(({ name }) => name)
-    .concat(pairsOf(hexes).map((pair) => `${theme.title} in ${pair}`));
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ name }) => name);
 }

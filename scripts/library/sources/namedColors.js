@@ -5,8 +5,8 @@ import { PIGMENTS } from '../pigments.js';
 
 const QUALITY = { everyday: 1, favorite: 0.7, other: 0.4 };
 
-/** The real named colors whose names the name book accepts. */
-export function namedColors(nameBook) {
+/** The real named colors whose names `nameRegistry` accepts. */
+export function loadNamedColors(nameRegistry) {
   const everyday = new Set(PIGMENTS.map(({ title }) => nameKey(title)));
   const favorite = new Set(favorites.map(({ name }) => name));
 
@@ -16,7 +16,7 @@ export function namedColors(nameBook) {
   }
 
   return colornames
-    .filter(({ name }) => nameBook.claim(name))
+    .filter(({ name }) => nameRegistry.claim(name))
     .map(({ name, hex }) => ({
       name,
       hexes: [hex.toUpperCase()],

@@ -5,7 +5,7 @@ import colorbrewer from 'colorbrewer/index.es.js';
 import { createRequire } from 'node:module';
 import { MAX_SLOTS, MIN_SLOTS } from '../../../constants/limits.js';
 import { normalizeHex } from '../../../libs/color/index.js';
-import { blendNames, rampNames } from '../names/described.js';
+import { listBlendNames, listRampNames } from '../names/described.js';
 
 // They are named after brands and other people's works.
 const LEFT_OUT_OF_CHROMOTOME = /^(hermes|bloomberg|hilda|juxtapoz|risograph)/;
@@ -18,7 +18,7 @@ const byArtist = (source, nouns, words) => (colors) => ({
   colors,
   words,
   quality: QUALITY.artist,
-  namesFor: (hexes) => blendNames(hexes, nouns)
+  namesFor: (hexes) => listBlendNames(hexes, nouns)
 });
 
 const forCharts = (source, colors, isRamp) => ({
@@ -26,7 +26,9 @@ const forCharts = (source, colors, isRamp) => ({
   colors,
   words: ['chart', 'map', 'data', isRamp ? 'gradient' : 'categorical'],
   quality: QUALITY.chart,
-  namesFor: isRamp ? rampNames : (hexes) => blendNames(hexes, ['Atlas', 'Legend', 'Chart', 'Map'])
+  namesFor: isRamp
+    ? listRampNames
+    : (hexes) => listBlendNames(hexes, ['Atlas', 'Legend', 'Chart', 'Map'])
 });
 
 const sizesOf = (scheme) =>
@@ -78,12 +80,12 @@ const carto = () =>
     );
 
 /** The openly licensed palettes that people made, with their colors unchanged, under our names. */
-export const publishedPalettes = (nameBook, shelf) =>
+export const loadPublishedPalettes = (nameRegistry, paletteRegistry) =>
   [...sanzoWada(), ...thing(), ...tome(), ...brewer(), ...carto()]
     .map(({ colors, ...palette }) => ({ ...palette, hexes: colors.map(normalizeHex) }))
     .filter(({ hexes }) => hexes.length >= MIN_SLOTS && hexes.length <= MAX_SLOTS)
-    .filter(({ hexes }) => hexes.every(Boolean) && shelf.admit(hexes))
+    .filter(({ hexes }) => hexes.every(Boolean) && paletteRegistry.add(hexes))
     .map(({ namesFor, ...palette }) => ({
       ...palette,
-      name: nameBook.claimFirst(namesFor(palette.hexes))
+      name: nameRegistry.claimFirst(namesFor(palette.hexes))
     }));

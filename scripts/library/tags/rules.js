@@ -8,7 +8,7 @@ const much = (share) => ramp(share, 0.15, 0.6);
 const mostly = (share) => ramp(share, 0.35, 0.85);
 const little = (share) => ramp(share, 0.35, 0.05);
 
-export const styleScores = (t) => ({
+export const scoreStyleTags = (t) => ({
   pastel: much(t.pastel) * little(t.deep) * little(t.vivid),
   vibrant: much(t.vivid),
   muted: mostly(t.dusty + t.gray / 2) * little(t.vivid),
@@ -39,11 +39,12 @@ export const styleScores = (t) => ({
   natural: 0.9 * some(t.green) * mostly(t.green + t.earth + t.sandy) * little(t.vivid)
 });
 
-export const moodScores = (t) => ({
+export const scoreMoodTags = (t) => ({
   calm:
     mostly(t.dusty + t.pale + t.gray / 2) *
     ramp(t.heat, 0.2, -0.4) *
     little(t.vivid) *
+    ramp(t.chroma, 0.12, 0.06) *
     ramp(t.deep, 0.5, 0.15),
   warm: 0.9 * either(ramp(t.heat, -0.15, 0.6), 0.7 * mostly(t.sandy)),
   cool: 0.9 * ramp(t.heat, -0.45, -0.9),
@@ -71,30 +72,56 @@ export const moodScores = (t) => ({
   serious: 0.9 * mostly(t.gray + t.blue) * ramp(t.weight, -0.6, 0.2) * little(t.vivid)
 });
 
-// Editorial: no open data ties colors to industries. `s` holds the mood and style scores.
-export const industryScores = (t, s) => ({
-  tech: either(s.modern, s.neon, s.vibrant * 0.8) * some(t.blue + t.teal / 2 + t.purple / 2),
-  finance: either(s.serious, s.dark * 0.8, s.jewel * 0.8) * much(t.blue + t.green / 2 + t.teal / 2),
-  health: either(s.fresh, s.calm, s.cool * 0.8) * much(t.teal + t.blue / 2) * little(t.deep),
-  wellness: s.calm * some(t.green + t.teal / 2 + t.purple / 2),
-  beauty: either(s.romantic, s.dreamy * some(t.purple + t.pink)),
-  fashion: either(s.elegant, s.luxury, s.jewel * 0.8, s.muted * much(t.purple + t.pink) * 0.9),
-  food: s.warm * mostly(t.red + t.amber) * little(t.gray + t.dusty / 2),
-  hospitality: 0.9 * either(s.cozy, s.luxury),
+// Editorial: no open data ties colors to industries.
+export const scoreIndustryTags = (t, moods, styles) => ({
+  tech:
+    either(styles.modern, styles.neon, styles.vibrant * 0.8) *
+    some(t.blue + t.teal / 2 + t.purple / 2),
+  finance:
+    either(moods.serious, styles.dark * 0.8, styles.jewel * 0.8) *
+    much(t.blue + t.green / 2 + t.teal / 2),
+  health:
+    either(moods.fresh, moods.calm, moods.cool * 0.8) * much(t.teal + t.blue / 2) * little(t.deep),
+  wellness: moods.calm * some(t.green + t.teal / 2 + t.purple / 2),
+  beauty: either(moods.romantic, moods.dreamy * some(t.purple + t.pink)),
+  fashion: either(
+    moods.elegant,
+    styles.luxury,
+    styles.jewel * 0.8,
+    styles.muted * much(t.purple + t.pink) * 0.9
+  ),
+  food: moods.warm * mostly(t.red + t.amber) * little(t.gray + t.dusty / 2),
+  hospitality: 0.9 * either(moods.cozy, styles.luxury),
   travel:
     0.9 *
     some(t.teal + t.blue / 2) *
-    either(s.cheerful, s.retro, s.cool * little(t.dusty + t.deep)),
-  sports: either(s.energetic, s.bold * 0.9) * little(t.pink),
-  kids: either(s.playful, s.pastel * 0.8),
-  education: 0.8 * either(s.cheerful, s.vibrant) * much(t.blue + t.amber) * little(t.neon),
-  entertainment: either(s.neon, either(s.bold, s.mysterious) * some(t.purple + t.red / 2)),
-  interiors: either(s.neutral, s.muted * 0.85, s.earthy * 0.75),
-  environment: either(s.natural, mostly(t.green) * little(t.neon) * 0.9),
+    either(moods.cheerful, styles.retro, moods.cool * little(t.dusty + t.deep)),
+  sports: either(moods.energetic, moods.bold * 0.9) * little(t.pink),
+  kids: either(moods.playful, styles.pastel * 0.8),
+  education: 0.8 * either(moods.cheerful, styles.vibrant) * much(t.blue + t.amber) * little(t.neon),
+  entertainment: either(
+    styles.neon,
+    either(moods.bold, moods.mysterious) * some(t.purple + t.red / 2)
+  ),
+  interiors: either(styles.neutral, styles.muted * 0.85, styles.earthy * 0.75),
+  environment: either(styles.natural, mostly(t.green) * little(t.neon) * 0.9),
   construction:
     0.85 *
     either(
       much(t.gray) * ramp(t.weight, -0.7, 0) * (t.isPalette ? some(t.amber) : 0.8),
-      0.7 * mostly(t.amber) * s.vibrant
+      0.7 * mostly(t.amber) * styles.vibrant
     )
+});
+
+// Synonyms for palettes that qualify another word in a query: "deep sea", "autumn wedding".
+export const scoreModifiers = (t) => ({
+  deep: much(t.deep) * little(t.pale),
+  pale: mostly(t.pale) * little(t.vivid),
+  soft: mostly(t.pastel + t.dusty + t.pale / 2) * little(t.vivid) * little(t.deep),
+  dusty: much(t.dusty) * little(t.vivid),
+  bright: much(t.vivid) * little(t.deep),
+  spring: much(t.pastel) * some(t.green) * some(t.pink + t.purple) * little(t.deep),
+  summer: much(t.vivid) * some(t.teal + t.blue / 2) * some(t.amber + t.pink) * little(t.deep),
+  autumn: much(t.earth) * some(t.red + t.gold) * ramp(t.heat, -0.2, 0.3) * little(t.pink),
+  winter: much(t.blue) * some(t.pale) * little(t.vivid) * little(t.amber + t.pink + t.purple)
 });

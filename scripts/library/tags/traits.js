@@ -1,6 +1,7 @@
 // What the tag rules know about a color, each from 0 to 1. A palette has the mean of its colors'.
 import { hexToLch, hueGap } from '../../../libs/color/index.js';
-import { mean, remembering, sum, swatchOf } from '../swatch.js';
+import { memoize } from '../../../libs/memoize.js';
+import { getSwatch, mean, sum } from '../swatch.js';
 
 /** A soft step: near 0 at `from`, near 1 at `to`, which may be the lower. Never exactly 0. */
 export const ramp = (value, from, to) =>
@@ -13,9 +14,9 @@ const USUAL = { l: [65, 21], c: [31, 24] };
 const standardized = (value, [usual, spread]) => (value - usual) / spread;
 
 /** Heat, weight and activity after Ou et al. 2004; pleasure after Valdez and Mehrabian 1994. */
-export function emotionsOf(hex) {
+export function computeEmotions(hex) {
   const { l, c, h } = hexToLch(hex);
-  const { a, b } = swatchOf(hex).lab;
+  const { a, b } = getSwatch(hex).lab;
   return {
     heat: -0.5 + 0.02 * c ** 1.07 * cosine(h - 50),
     weight: -1.8 + 0.04 * (100 - l) + 0.45 * cosine(h - 100),
@@ -24,13 +25,18 @@ export function emotionsOf(hex) {
   };
 }
 
-const traitsOfColor = remembering((hex) => {
-  const { l, c, h } = swatchOf(hex);
+const computeColorTraits = memoize((hex) => {
+  const { l, c, h } = getSwatch(hex);
   const tinted = ramp(c, 0.012, 0.04);
   const hue = (center, reach) => tinted * ramp(hueGap(h, center), reach + 12, reach - 12);
+  const { heat, weight, activity, pleasure } = computeEmotions(hex);
   const soft = ramp(c, 0.17, 0.11);
   return {
-    ...emotionsOf(hex),
+    heat,
+    weight,
+    activity,
+    pleasure,
+    chroma: c,
     red: hue(22, 16) * ramp(c, 0.08, 0.15) * ramp(l, 0.76, 0.64),
     pink: hue(0, 32) * ramp(l, 0.52, 0.68),
     amber: hue(65, 35),
@@ -59,12 +65,12 @@ const traitsOfColor = remembering((hex) => {
 // Hues are told apart only once a palette has about this much chroma in all.
 const CHROMA_FLOOR = 0.1;
 
-export function traitsOf(hexes) {
-  const each = hexes.map(traitsOfColor);
+export function computeTraits(hexes) {
+  const each = hexes.map((hex) => computeColorTraits(hex));
   const traits = {};
   for (const trait in each[0]) traits[trait] = mean(each, (color) => color[trait]);
 
-  const swatches = hexes.map(swatchOf);
+  const swatches = hexes.map((hex) => getSwatch(hex));
   const lightnesses = swatches.map(({ l }) => l);
   const chroma = sum(swatches, ({ c }) => c);
   const pull = (turn) => sum(swatches, ({ c, h }) => c * cosine(h - turn));

@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Study, ~ Edit, ~ Print, ~ Studio, ~ Poster, ~ Pattern, ~ Touch, ~ Room, ~ Mix, ~ Notes, Simply ~, ~ *, ~ in *
-  light: ~ Daylight
-  dark: ~ Evening
+  any: ~ Study, ~ Edit, ~ Print, ~ Studio, ~ Poster, ~ Pattern, ~ Touch, ~ Room, ~ Mix, ~ Notes,
+    ~ Moodboard, ~ Lookbook, ~ Collage, ~ Motif, ~ Accents, ~ Details, ~ Corner, ~ Cover, ~ Label,
+    ~ Layers, ~ Postcard, ~ Sketchbook, ~ Storefront, ~ Textile, ~ Tiles, ~ Wardrobe, Simply ~, ~ *
+  light: ~ Daylight, ~ Afternoon
+  dark: ~ Evening, ~ Nocturne
+  vivid: ~ Statement, ~ Remix
 themes:
   Boho:
     about: earthy warm interiors bohemian macrame eclectic pampas
@@ -154,3 +157,33 @@ themes:
     Gentle ~: melon butter baby-blue mint lavender pink
     Earthy ~: terracotta mustard teal matcha plum denim
     Candy ~: watermelon mango cyan lime violet lemon
+  Kawaii:
+    about: pastel playful kids chibi
+    nouns: Stickers Bento Charm
+    ~ Sweets: cotton-candy mint butter lavender white
+    ~ Strawberry: pink strawberry petal sprout cocoa
+    ~ Clouds: baby-blue ballet lilac ivory periwinkle
+  Farmhouse:
+    about: cozy neutral interiors homestead
+    nouns: Kitchen Porch Table
+    Modern ~: chalk charcoal tan greige sage
+    ~ Quilt: cream brick denim wheat walnut
+    French ~: linen dusty-blue driftwood ivory lichen
+  City:
+    about: modern serious metropolis skyline downtown subway
+    nouns: Lights Blocks Commute
+    ~ at Night: midnight amber iris gunmetal butter
+    Glass ~: steel sky ink platinum marine
+    ~ Crosswalk: graphite sunflower chalk ash brick
+  Tartan:
+    about: cozy vintage fashion plaid check
+    nouns: Scarf Kilt Blanket
+    Dress ~: cherry pine navy gold ivory
+    Hunting ~: forest navy black denim mustard
+    Weathered ~: camel maroon charcoal cream juniper
+  Fantasy:
+    about: mysterious dreamy enchanted legend quest
+    nouns: Realm Quest Map
+    High ~: emerald gold indigo amethyst parchment
+    ~ Skies: wisteria peach teal butter grape
+    Dark ~: aubergine brass hunter crimson onyx

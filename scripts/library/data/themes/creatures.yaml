@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Tale, ~ Dance, ~ Dream, ~ Song, ~ Parade, ~ Study, ~ Portrait, ~ Kingdom, ~ Legend, Little ~, ~ *, * ~
-  light: ~ at Dawn
+  any: ~ Tale, ~ Dance, ~ Song, ~ Parade, ~ Study, ~ Portrait, ~ Kingdom, ~ Legend, ~ Fable,
+    ~ Sketch, ~ Print, ~ Motif, ~ Mask, ~ Charm, ~ Emblem, ~ Lore, ~ Trail, ~ Hideaway, ~ Sighting,
+    ~ Tapestry, ~ Mural, ~ Chronicle, Little ~, The Last ~, Curious ~, Follow the ~, ~ in *
+  light: ~ at Dawn, Gentle ~
   dark: ~ at Dusk, ~ Shadow
+  vivid: ~ Costume, Dazzling ~
 themes:
   Peacock:
     about: jewel elegant plumage feather feathers
@@ -123,3 +126,93 @@ themes:
     Old ~: camel cream mocha latte chocolate
     Bedtime ~: toffee powder ivory tan denim
     ~ with a Ribbon: caramel blush vanilla cranberry cocoa
+  Wolf:
+    about: moody neutral wolves husky coyote
+    nouns: Howl Tracks Den
+    Northern ~: pewter charcoal fog driftwood snow
+    ~ Eyes: smoke amber onyx stone bone
+    ~ under the Moon: slate midnight silver spruce frost
+  Owl:
+    about: cozy earthy owls hawk eagle falcon sparrow
+    nouns: Feather Roost Hollow
+    Tawny ~ Wing: toffee bark cream hazel amber
+    ~ in the Barn: wheat ivory driftwood caramel charcoal
+    Watchful ~: mocha midnight honey dusk bone
+  Horse:
+    about: earthy vintage horses equestrian stable stallion
+    nouns: Saddle Paddock Mane
+    Bay ~: chestnut espresso tan cognac cream
+    ~ Trials: cognac hunter brass ivory navy
+    Dappled ~: stone chalk graphite straw walnut
+  Deer:
+    about: earthy natural fawn stag elk moose reindeer
+    nouns: Antlers Glade Tracks
+    Spotted ~: camel ivory walnut moss latte
+    ~ in the Bracken: cinnamon olive oat bark ochre
+    ~ in Winter: mocha frost spruce greige espresso
+  Whale:
+    about: cool calm whales dolphin shark orca
+    nouns: Fluke Pod Watch
+    Diving ~: marine steel midnight powder lagoon
+    ~ Calf: dusty-blue snow storm glacier sand
+    Breaching ~: gunmetal white teal fog prussian
+  Penguin:
+    about: cool playful penguins puffin
+    nouns: Colony March Chick
+    Regal ~: onyx snow mango steel ice
+    ~ on the Floe: ink baby-blue white cerulean tangerine
+    Fluffy ~: ash charcoal porcelain butter powder
+  Frog:
+    about: fresh playful frogs toad gecko chameleon
+    nouns: Pond Chorus Leap
+    Rainforest ~: apple poppy holly lemon azure
+    ~ on a Lily Pad: leaf pear ballet pine dew
+    Marsh ~: avocado umber straw army lichen
+  Koi:
+    about: bold calm goldfish carp
+    nouns: Scales Ripple Pool
+    ~ in the Pond: persimmon petrol ivory jade onyx
+    Calico ~: vermilion white charcoal mango duck-egg
+    Gilded ~: tangerine navy cream gold lagoon
+  Ladybug:
+    about: playful bold kids ladybird beetle bug insect
+    nouns: Spots Wings Picnic
+    ~ on a Leaf: red black apple ivory leaf
+    Lucky ~: scarlet onyx white blush cherry
+    ~ in the Daisies: poppy yellow charcoal snow fern
+  Elephant:
+    about: neutral calm elephants rhino hippo
+    nouns: Herd Calf Walk
+    Old ~: stone graphite bone driftwood pebble
+    ~ on the Plains: pewter ochre sand olive umber
+    Painted ~: ash magenta marigold teal cream
+  Swan:
+    about: elegant light swans dove heron
+    nouns: Feather Wing Glide
+    Gliding ~: snow dusty-blue onyx tangerine mist
+    ~ Ballet: pearl ballet silver white heather
+    ~ in the Reeds: ivory sage steel straw spruce
+  Raven:
+    about: dark mysterious ravens crow blackbird magpie
+    nouns: Feather Wing Call
+    Glossy ~: black indigo petrol gunmetal steel
+    ~ in the Tower: onyx smoke garnet bone dusk
+    ~ on Snow: ink snow slate fog black
+  Cat:
+    about: cozy playful cats kitten kitty tabby
+    nouns: Whiskers Nap Basket
+    Marmalade ~: ginger cream cinnamon apricot fern
+    Calico ~: charcoal caramel ivory blush walnut
+    Siamese ~: oat chocolate sky linen mocha
+  Phoenix:
+    about: warm bold firebird rebirth
+    nouns: Feather Flight Flame
+    ~ Reborn: vermilion marigold garnet butter crimson
+    ~ from the Ashes: orange charcoal red ash gold
+    Imperial ~: scarlet gold grape tangerine peacock
+  Angel:
+    about: light dreamy angels angelic cherub heaven
+    nouns: Wings Halo Choir
+    Gilded ~: ivory gold powder champagne white
+    ~ in the Clouds: frost periwinkle petal white butter
+    Marble ~: pearl greige dusty-blue blush taupe

@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Poster, ~ Print, ~ Revival, ~ Pattern, ~ Interior, ~ Cover, ~ Study, ~ Wardrobe, ~ Gallery, ~ Textile, ~ *, ~ in *
+  any: ~ Poster, ~ Print, ~ Revival, ~ Pattern, ~ Interior, ~ Cover, ~ Study, ~ Wardrobe, ~ Gallery,
+    ~ Textile, ~ Motif, ~ Archive, ~ Scrapbook, ~ Postcard, ~ Lettering, ~ Portrait, ~ Sketchbook,
+    ~ Salon, ~ Detail, ~ Frame, ~ Border, ~ Exhibit, ~ Catalog, ~ Collection, ~ Echoes, ~ Homage,
+    ~ in *
   light: ~ Afternoon
   dark: ~ Evening
+  vivid: ~ Remix
 themes:
   Art Deco:
     about: luxury elegant vintage gatsby twenties 1920s 20s

@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Shop, ~ Counter, ~ Time, ~ Menu, ~ Label, ~ Lover, ~ Tasting, ~ for Two, ~ Craving, House ~, Sunday ~, ~ and *
+  any: ~ Shop, ~ Counter, ~ Time, ~ Menu, ~ Label, ~ Lover, ~ Tasting, ~ for Two, ~ Craving,
+    ~ Recipe, ~ Stand, ~ Cart, ~ Tray, ~ Special, ~ Break, ~ Notes, ~ Club, ~ Corner, ~ Stall,
+    ~ Sampler, ~ Poster, ~ Still Life, ~ to Go, ~ to Share, House ~, Sunday ~, Homemade ~,
+    Signature ~
   light: Afternoon ~
   dark: Late-Night ~
+  vivid: ~ Fair
 themes:
   Coffee:
     about: cozy warm food hospitality espresso latte cappuccino mocha cafe barista
@@ -162,3 +166,63 @@ themes:
     Orange ~: orange cream azure mango navy
     Cherry ~ Bottle: red espresso ivory glacier caramel
     Cream ~: aqua vanilla flamingo lime teal
+  Cinnamon:
+    about: cozy warm food nutmeg clove chai
+    nouns: Swirl Bun Quills
+    Ground ~: cinnamon ginger chocolate vanilla sienna
+    ~ and Apples: cinnamon brick cream honey olive
+    Iced ~ Roll: toffee ivory tan chestnut champagne
+  Gingerbread:
+    about: cozy warm food molasses
+    nouns: Village Dough Tin
+    Iced ~: toffee ivory cherry chestnut holly
+    ~ from the Oven: cinnamon wheat chocolate ginger cream
+    ~ with Gumdrops: caramel pink mint white cranberry
+  Cookie:
+    about: cozy food cookies biscuit shortbread oatmeal
+    nouns: Jar Tin Crumbs
+    Chocolate Chip ~ Batch: tan chocolate cream caramel mocha
+    Frosted ~: wheat pink ivory baby-blue toffee
+    ~ and Milk: camel snow espresso powder oat
+  Cupcake:
+    about: playful pastel food cupcakes sprinkles muffin
+    nouns: Swirl Wrapper Tower
+    Frosted ~: pink mint vanilla lilac cocoa
+    Red Velvet ~: crimson ivory ballet chocolate rose
+    Lemon ~: butter baby-blue white peach honey
+  Donut:
+    about: playful food donuts doughnut
+    nouns: Glaze Box Dozen
+    Sprinkled ~: bubblegum wheat aqua ivory chocolate
+    Maple ~: caramel vanilla cocoa honey pink
+    Jelly ~: raspberry sand snow ginger plum
+  Cotton Candy:
+    about: pastel playful dreamy candyfloss
+    nouns: Swirl Cone Puff
+    Spun ~: cotton-candy baby-blue petal lavender bubblegum
+    ~ Skies: pink periwinkle peach ice lilac
+    Boardwalk ~: bubblegum aqua white butter wisteria
+  Lemonade:
+    about: cheerful fresh food
+    nouns: Pitcher Jar Straw
+    Ice-Cold ~: lemon ivory mint primrose lime
+    Rosy ~: pink butter watermelon petal yellow
+    ~ on the Porch: primrose sky white apple honey
+  Almond:
+    about: neutral cozy food nut nuts hazelnut pecan peanut praline
+    nouns: Shell Brittle Croissant
+    Blanched ~ Flakes: champagne toffee ivory tan walnut
+    ~ Grove: latte sage ballet linen mocha
+    Candied ~: caramel cream chestnut wheat espresso
+  Pistachio:
+    about: pastel natural food pistachios
+    nouns: Shell Gelato Baklava
+    Shelled ~: pistachio oat avocado mauve cream
+    ~ and Rosewater: pistachio peony ivory matcha rosewood
+    ~ Praline: matcha chocolate vanilla sprout caramel
+  Tomato:
+    about: warm fresh food tomatoes marinara gazpacho
+    nouns: Vine Soup Crate
+    ~ and Basil: tomato leaf ivory brick forest
+    Heirloom ~ Mix: poppy marigold avocado maroon cream
+    Slow-Roasted ~: paprika olive wheat oxblood persimmon

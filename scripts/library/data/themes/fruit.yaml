@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Season, ~ Stand, ~ Crate, ~ Basket, ~ Soda, ~ Sorbet, ~ Salad, ~ Market, ~ Picnic, Ripe ~, Sweet ~, ~ and *
-  light: ~ Cream, ~ Fizz
+  any: ~ Season, ~ Stand, ~ Crate, ~ Basket, ~ Sorbet, ~ Market, ~ Stall, ~ Slice, ~ Tart, ~ Bowl,
+    ~ Label, ~ Sticker, ~ Print, ~ Study, ~ Still Life, ~ Pickers, ~ Parfait, ~ Spritz, ~ Sampler,
+    ~ Platter, ~ Recipe, ~ Sketch, Ripe ~, Sweet ~, Homegrown ~, Hint of ~, Taste of ~, Painted ~
+  light: ~ Mousse, ~ Fizz
   dark: ~ Jam, ~ Preserve
+  vivid: ~ Punch, ~ Crush
 themes:
   Fruit:
     about: cheerful vibrant food fruity fruits juice juicy smoothie
@@ -105,3 +108,57 @@ themes:
     Prize ~: pumpkin moss amber cream bark
     Spiced ~ Pie: burnt-orange vanilla cinnamon ginger chocolate
     Heirloom ~: apricot eucalyptus linen rust juniper
+  Raspberry:
+    about: romantic bold food raspberries rhubarb
+    nouns: Cane Coulis Swirl
+    Just-Picked ~: raspberry pink wine fern petal
+    ~ and Chocolate: raspberry chocolate cream rose berry
+    ~ Cooler: strawberry ballet lemon magenta ivory
+  Apricot:
+    about: warm cheerful food apricots cantaloupe
+    nouns: Orchard Glaze Stone
+    Sun-Ripened ~: apricot persimmon cream mango sienna
+    ~ Branch: apricot sage ivory melon walnut
+    ~ on Linen: apricot dusty-blue linen ginger navy
+  Banana:
+    about: cheerful playful food bananas plantain
+    nouns: Bunch Peel Grove
+    ~ in the Leaves: yellow leaf butter forest pear
+    ~ Sundae: primrose chocolate pink cream cherry
+    Baked ~ Loaf: straw toffee vanilla walnut honey
+  Coconut:
+    about: natural light food coconuts
+    nouns: Palm Husk Shell
+    Cracked ~: ivory walnut tan white bark
+    ~ on the Beach: cream turquoise mocha leaf sand
+    Young ~: chalk pear fern oat sepia
+  Grapefruit:
+    about: fresh cheerful food pomelo guava
+    nouns: Half Peel Segment
+    Halved ~: coral mango seashell watermelon peach
+    ~ and Rosemary: salmon juniper cream tomato celadon
+    ~ Soda: flamingo butter aqua ivory persimmon
+  Pomegranate:
+    about: jewel bold food grenadine
+    nouns: Seeds Tree Syrup
+    Split ~: ruby oxblood blush cherry cream
+    ~ Branch: cranberry olive gold parchment wine
+    ~ on Blue Tiles: crimson peacock ivory coral navy
+  Kiwi:
+    about: fresh natural food kiwifruit gooseberry
+    nouns: Vine Seeds Half
+    Halved ~: lime sepia cream leaf onyx
+    ~ and Strawberry: apple strawberry sprout petal ivy
+    Sun-Gold ~: citron hazel butter avocado walnut
+  Cranberry:
+    about: cozy bold food cranberries currant lingonberry
+    nouns: Bog Relish Garland
+    Sugared ~: cranberry snow pine rose garnet
+    ~ and Orange Peel: cranberry tangerine cream oxblood cinnamon
+    ~ Marsh: ruby denim straw wine moss
+  Blackberry:
+    about: moody jewel food blackberries mulberry elderberry
+    nouns: Bramble Hedge Crumble
+    Late ~: aubergine berry nightshade mauve fern
+    ~ Fool: plum thistle cream mulberry ink
+    ~ and Sage: wine sage linen dusk hunter

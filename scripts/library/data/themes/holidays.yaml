@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Table, ~ Card, ~ Ribbon, ~ Wishes, ~ Garland, ~ Treats, ~ Gathering, ~ Spirit, ~ Window, ~ *, ~ in *
+  any: ~ Table, ~ Card, ~ Ribbon, ~ Wishes, ~ Garland, ~ Treats, ~ Gathering, ~ Spirit, ~ Window,
+    ~ Greetings, ~ Invitation, ~ Banner, ~ Keepsake, ~ Supper, ~ Traditions, ~ Memories, ~ Market,
+    ~ Decorations, ~ Postcard, ~ Poster, ~ Album, ~ Visit, ~ Kitchen, ~ Doorway, ~ Stories,
+    ~ at Home, Home for ~, ~ in *
   light: ~ Morning
-  dark: ~ Night, ~ by Candlelight
+  dark: ~ Evening, ~ by Candlelight
+  vivid: ~ Parade, ~ Cheer
 themes:
   Christmas:
     about: cozy cheerful xmas noel yule santa merry december holiday

@@ -1,7 +1,11 @@
 patterns:
-  any: Study in ~, ~ Notes, ~ Room, ~ Period, ~ Ribbon, ~ Door, ~ Story, ~ Thread, Mostly ~, ~ Sketch, ~ Harmony, ~ Accent, ~ Canvas, ~ Stripes, ~ Tiles, ~ Layers, ~ Coat, ~ Wallpaper, ~ Notebook, Ode to ~, Dressed in ~, Variations on ~, ~ Meets *, ~ and *, ~ with *
-  light: Hint of ~
-  dark: ~ after Dark
+  any: Study in ~, ~ Notes, ~ Room, ~ Ribbon, ~ Door, ~ Thread, ~ Sketch, ~ Harmony, ~ Accent,
+    ~ Canvas, ~ Stripes, ~ Tiles, ~ Layers, ~ Coat, ~ Wallpaper, ~ Notebook, ~ Poster, ~ Vase,
+    ~ Brushwork, ~ Glaze, ~ Collage, ~ Cushions, Ode to ~, Dressed in ~, Variations on ~,
+    Composition in ~, ~ Meets *, ~ and *, ~ with *
+  light: Hint of ~, ~ Wash
+  dark: ~ after Hours
+  vivid: ~ Statement
 themes:
   Red:
     about: bold warm reds scarlet crimson
@@ -127,3 +131,68 @@ themes:
     Shades of ~: indigo periwinkle midnight iris moonlight
     ~ Vat: indigo denim linen navy powder
     ~ and Saffron: indigo marigold cream ultramarine terracotta
+  Crimson:
+    about: bold romantic scarlet carmine
+    Shades of ~: crimson oxblood rose cherry blush
+    ~ Banner: crimson gold ivory onyx garnet
+    ~ Cloak: crimson slate platinum ink cherry
+  Scarlet:
+    about: bold energetic vermilion
+    Shades of ~: scarlet garnet salmon red seashell
+    ~ Uniform: scarlet navy ivory gold crimson
+    ~ Lacquer: scarlet onyx bone maroon tomato
+  Magenta:
+    about: bold vibrant fuchsia cerise
+    Shades of ~: magenta bubblegum wine fuchsia petal
+    ~ Process Inks: fuchsia cyan yellow onyx white
+    ~ Sari: magenta tangerine grape pink gold
+  Violet:
+    about: dreamy mysterious violets pansy
+    Shades of ~: violet lavender indigo iris moonlight
+    ~ Posy: amethyst fern primrose grape lilac
+    ~ Skyline: violet flamingo nightshade periwinkle purple
+  Lilac:
+    about: pastel dreamy lilacs
+    Shades of ~: lilac wisteria moonlight amethyst plum
+    ~ Hedge: lilac sage ivory mauve juniper
+    ~ Cardigan: lilac butter ballet periwinkle dusk
+  Periwinkle:
+    about: dreamy calm cornflower
+    Shades of ~: periwinkle iris moonlight cornflower indigo
+    ~ Teacups: periwinkle peach ivory lilac denim
+    ~ Lawn: periwinkle pistachio snow fern iris
+  Cobalt:
+    about: bold cool ultramarine smalt
+    Shades of ~: cobalt cornflower midnight blue ice
+    ~ on Porcelain: cobalt porcelain powder navy sand
+    ~ Courtyard: cobalt marigold chalk terracotta sapphire
+  Aqua:
+    about: fresh cool cyan aquamarine
+    Shades of ~: aqua lagoon frost turquoise peacock
+    ~ Lido: aqua flamingo ivory teal butter
+    ~ Glassware: aqua seafoam marine snow cerulean
+  Cream:
+    about: light neutral ivory eggshell
+    Shades of ~: cream sand ivory wheat hazel
+    ~ Knitwear: cream latte blush mocha ivory
+    ~ Shutters: cream sage tan chalk spruce
+  Charcoal:
+    about: dark serious graphite soot coal
+    Shades of ~: charcoal pewter black smoke silver
+    ~ Tailoring: charcoal camel chalk slate onyx
+    ~ Embers: charcoal persimmon ash black pebble
+  Slate:
+    about: serious muted cool
+    Shades of ~: slate fog gunmetal steel porcelain
+    ~ Rooftops: slate copper mist ink oat
+    ~ Quarry: slate lichen pebble spruce chalk
+  Taupe:
+    about: neutral calm greige
+    Shades of ~: taupe bone umber greige chalk
+    ~ Suede: taupe dusty-rose pearl cocoa latte
+    ~ Townhouse: taupe dusty-blue linen charcoal pebble
+  Amber:
+    about: warm cozy topaz resin
+    Shades of ~: amber cognac vanilla honey espresso
+    ~ Bottles: amber pine cream toffee onyx
+    ~ Streetlamps: amber navy butter rust storm

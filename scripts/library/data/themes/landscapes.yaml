@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Air, ~ View, ~ Sketch, ~ Song, ~ Escape, ~ Journal, ~ Echo, Edge of the ~, Into the ~, ~ *, * ~
-  light: ~ Morning, ~ Light, ~ Haze
+  any: ~ Air, ~ View, ~ Sketch, ~ Song, ~ Escape, ~ Journal, ~ Echo, ~ Panorama, ~ Postcard,
+    ~ Study, ~ Vista, ~ Lookout, ~ Expedition, ~ Diary, ~ Map, ~ Scene, ~ Memories, ~ Weekend,
+    ~ Hideaway, ~ Horizon, ~ Reverie, ~ Chronicle, ~ Snapshot, ~ Field Notes, ~ Wonders, Distant ~,
+    Hidden ~, ~ in *
+  light: ~ Morning, ~ Haze
   dark: ~ at Dusk, ~ Shadows, ~ at Nightfall
+  vivid: ~ at Noon
 themes:
   Ocean:
     about: cool calm travel sea marine waves pacific atlantic oceanic
@@ -157,3 +161,45 @@ themes:
     ~ Harvest: plum avocado straw wine moss
     ~ Lunch: burgundy sage cream ochre walnut
     Hillside ~: matcha mulberry oat army heather
+  Lagoon:
+    about: fresh calm travel cove bay
+    nouns: Shallows Ripples Shore
+    Clear ~: turquoise glacier teal ivory aqua
+    Palm-Fringed ~: lagoon jade sand pine mint
+    Moonlit ~: peacock midnight seafoam marine frost
+  Underwater:
+    about: cool mysterious undersea submarine scuba atlantis kelp seaweed
+    nouns: Garden Cavern Current
+    Sunlit ~ World: lagoon marine aqua navy glacier
+    ~ Forest: teal moss petrol pear seafoam
+    ~ Treasure: peacock coral prussian gold turquoise
+  Glacier:
+    about: cool light glacial iceberg fjord
+    nouns: Crevasse Melt Tongue
+    Calving ~: glacier cerulean snow sky prussian
+    ~ and Moraine: ice slate white stone lagoon
+    Inside the ~: aqua marine frost azure midnight
+  Waterfall:
+    about: fresh natural cascade falls rapids
+    nouns: Spray Pool Gorge
+    Jungle ~: turquoise ivy snow fern petrol
+    ~ over Basalt: glacier gunmetal moss white steel
+    ~ Rainbow: powder jade butter lilac teal
+  Dune:
+    about: warm neutral dunes sand sandy
+    nouns: Ridge Ripples Grass
+    Shifting ~: sand caramel cream clay sepia
+    Seaside ~: oat lichen powder ivory driftwood
+    ~ at Sundown: apricot sienna mauve champagne dusk
+  Prairie:
+    about: natural nostalgic plains grassland steppe wheat
+    nouns: Grass Wind Homestead
+    Open ~: wheat sky olive cream hazel
+    ~ in Flower: straw mauve matcha sienna ivory
+    ~ Thunderhead: ochre storm khaki fog army
+  Woodland:
+    about: natural cozy woods grove glade acorn
+    nouns: Path Floor Clearing
+    Ancient ~: moss bark lichen forest tan
+    Bluebell ~: fern periwinkle sprout walnut iris
+    ~ Toadstools: olive brick cream umber ochre

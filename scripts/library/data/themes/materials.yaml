@@ -1,5 +1,8 @@
 patterns:
-  any: ~ Study, ~ Sample, ~ Workshop, ~ Finish, ~ Detail, ~ Room, ~ Collection, ~ Works, Touch of ~, Made of ~, ~ and *
+  any: ~ Study, ~ Sample, ~ Workshop, ~ Finish, ~ Detail, ~ Room, ~ Collection, ~ Works, ~ Texture,
+    ~ Accents, ~ Atelier, ~ Moodboard, ~ Fragments, ~ Pattern, ~ Layers, ~ Gallery, ~ Notes,
+    ~ Heirloom, ~ Showroom, ~ Still Life, ~ Keepsake, ~ Archive, ~ Motif, ~ Surface, Touch of ~,
+    Made of ~, Ode to ~, ~ and *
   light: ~ in Daylight
   dark: ~ in Shadow
 themes:
@@ -153,3 +156,51 @@ themes:
     Sidewalk ~: pink baby-blue butter mint pewter
     ~ on the Board: spruce chalk primrose peony charcoal
     ~ Paint: duck-egg bone dusty-rose porcelain steel
+  Jade:
+    about: calm luxury nephrite celadon
+    nouns: Bangle Carving Pendant
+    Carved ~: jade celadon pine dew emerald
+    ~ and Lacquer: jade red onyx gold ivory
+    Milky ~: seafoam pearl verdigris champagne spruce
+  Opal:
+    about: dreamy pastel moonstone opalescent
+    nouns: Ring Flash Pendant
+    Milky ~: glacier ballet moonlight mint peach
+    Boulder ~: turquoise ultramarine sepia lime ink
+    Fiery ~: melon aqua butter persimmon lilac
+  Diamond:
+    about: luxury light diamonds crystal
+    nouns: Facet Ring Dust
+    Brilliant-Cut ~: frost silver white baby-blue steel
+    ~ on Velvet: snow midnight platinum periwinkle black
+    Champagne ~: champagne pearl gold white taupe
+  Bronze:
+    about: warm luxury brass
+    nouns: Bell Medal Statue
+    Cast ~: bronze espresso gold sepia champagne
+    Weathered ~: bronze verdigris bark duck-egg petrol
+    ~ on Marble: brass chalk charcoal toffee pebble
+  Brick:
+    about: warm earthy construction bricks masonry brownstone
+    nouns: Wall Kiln Arch
+    Reclaimed ~: brick clay bone mahogany stone
+    ~ and Ivy: brick ivy oat sienna charcoal
+    ~ and Steel: sienna gunmetal fog terracotta chalk
+  Sea Glass:
+    about: calm pastel seaglass beachcomber
+    nouns: Jar Shards Mosaic
+    Tumbled ~: seafoam glacier verdigris ivory powder
+    ~ on the Sand: duck-egg sand jade linen denim
+    Rare ~: aqua cobalt celadon frost honey
+  Tweed:
+    about: vintage earthy fashion wool herringbone corduroy flannel
+    nouns: Jacket Cap Weave
+    Country ~: hazel army oat rust bark
+    City ~: pewter navy pebble burgundy charcoal
+    Flecked ~: moss heather ochre bone walnut
+  Ink:
+    about: serious dark inky calligraphy pen
+    nouns: Well Blot Brush
+    Blue-Black ~: ink denim chalk sapphire fog
+    Sumi ~ and Seal: black ivory ash vermilion graphite
+    Walnut ~: espresso parchment sepia tan prussian

@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Mood, ~ Days, ~ Moment, ~ Thoughts, ~ Heart, ~ Notes, ~ Spirit, ~ Streak, ~ Story, Feeling ~, ~ *, ~ in *
+  any: ~ Mood, ~ Days, ~ Moment, ~ Thoughts, ~ Notes, ~ Spirit, ~ Streak, ~ Story, ~ Chapter,
+    ~ Melody, ~ Verse, ~ Scene, ~ Sketch, ~ Portrait, ~ Postcard, ~ Letters, ~ Interlude, ~ Echo,
+    ~ Outlook, ~ Weekend, ~ Corner, ~ Journal, ~ Refrain, ~ Impression, ~ Gesture, Something ~, ~ *
   light: ~ Morning, ~ Sunday
   dark: ~ Evening, ~ Hours
+  vivid: ~ Anthem
 themes:
   Calm:
     about: wellness serene tranquil relaxing calming soothing relax
@@ -218,3 +221,51 @@ themes:
     Raked ~ Garden: pebble moss chalk stone charcoal
     ~ Bamboo: matcha oat ivory umber celadon
     ~ Water: eucalyptus mist sand porcelain spruce
+  Serene:
+    about: calm light wellness serenity tranquility stillness
+    nouns: Lake Shore Sky
+    ~ Waters: powder duck-egg frost chambray linen
+    ~ Retreat: celadon ivory eucalyptus mist oat
+    ~ Twilight: periwinkle thistle ice steel pearl
+  Melancholy:
+    about: moody muted wistful sorrow heartbreak longing
+    nouns: Waltz Window Song
+    Sweet ~: heather slate dusty-rose fog ink
+    ~ Shore: steel juniper pebble storm mist
+    Autumn ~: driftwood dusk khaki charcoal rosewood
+  Lonely:
+    about: moody cool loneliness solitude alone empty lost
+    nouns: Road Lighthouse Planet
+    ~ Streetlight: navy honey slate midnight fog
+    ~ Beach: dusty-blue greige mist storm bone
+    ~ Room: pewter gunmetal platinum heather ink
+  Whimsical:
+    about: playful dreamy whimsy wonderland wonder imagination curious
+    nouns: Teacups Garden Carousel
+    ~ Tea Party: lilac spearmint coral butter teal
+    ~ Woods: verdigris peony mustard plum cream
+    ~ Balloons: flamingo periwinkle mango mint iris
+  Sweet:
+    about: pastel romantic sweetness sugary sweetie
+    nouns: Treat Talk Tooth
+    ~ Nothings: ballet peach ivory rose mint
+    ~ Shop: pink butter aqua petal strawberry
+    ~ and Simple: melon vanilla lilac seashell mocha
+  Joyful:
+    about: cheerful vibrant joy bliss delight celebrate
+    nouns: Noise Chorus Dance
+    ~ Burst: marigold hot-pink turquoise cream violet
+    ~ Garden: coral lemon jade pink ivory
+    ~ Reunion: tangerine azure primrose watermelon white
+  Electric:
+    about: neon energetic voltage techno edm
+    nouns: Pulse Avenue Current
+    ~ Surge: electric-blue neon-cyan midnight neon-yellow snow
+    ~ Dance Floor: neon-purple neon-pink black electric-blue neon-mint
+    ~ Citrus: acid-green cobalt neon-orange onyx white
+  Hot:
+    about: warm bold heat heatwave sizzling scorching
+    nouns: Spell Pursuit Pavement
+    Blazing ~: scarlet orange yellow garnet vermilion
+    ~ Tropics: hot-pink tangerine red mango wine
+    ~ Coals: vermilion black amber crimson butter

@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Invitation, ~ Day, ~ Album, ~ Keepsake, ~ Weekend, ~ Snapshot, ~ Plans, ~ Memories, ~ Moment, * ~, ~ in *
+  any: ~ Invitation, ~ Day, ~ Album, ~ Keepsake, ~ Weekend, ~ Snapshot, ~ Plans, ~ Memories,
+    ~ Moment, ~ Card, ~ Banner, ~ Poster, ~ Stationery, ~ Scrapbook, ~ Notes, ~ Portrait,
+    ~ Guestbook, ~ Program, ~ Ribbon, ~ Table, ~ Story, ~ Diary, ~ Announcement, ~ Moodboard,
+    ~ Souvenir, ~ Photos, ~ in *
   light: ~ Morning, ~ Afternoon
-  dark: ~ Evening, ~ Lights
+  dark: ~ Evening, ~ Lanterns
 themes:
   Wedding:
     about: romantic elegant light marriage bride ceremony vows engagement
@@ -10,6 +13,10 @@ themes:
     Classic ~: champagne gold ivory blush taupe
     Seaside ~: dusty-blue blush pearl powder navy
     Vineyard ~: dusty-rose burgundy linen eucalyptus rose-gold
+    Spring ~: lilac celadon ivory ballet eucalyptus
+    Summer ~: peach coral ivory butter sage
+    Autumn ~: terracotta champagne olive ochre maroon
+    Winter ~: snow pine gold mist cranberry
   Bridal:
     about: romantic light fashion bride bridesmaid wedding lace
     nouns: Suite Lace Satin Shower

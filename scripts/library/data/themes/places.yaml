@@ -1,7 +1,11 @@
 patterns:
-  any: Postcard from ~, Weekend in ~, ~ Streets, ~ Market, ~ Sketchbook, ~ Souvenir, ~ Doorway, ~ Diary, Road to ~, Back to ~, ~ *, ~ in *
-  light: ~ Morning, ~ Light
+  any: Postcard from ~, Weekend in ~, Letters from ~, Lost in ~, A Week in ~, Ticket to ~,
+    Back to ~, Memories of ~, Greetings from ~, Map of ~, Made in ~, Sunday in ~, Streets of ~,
+    Heart of ~, Lunch in ~, ~ Market, ~ Sketchbook, ~ Souvenir, ~ Doorway, ~ Diary, ~ Rooftops,
+    ~ Stopover, ~ Snapshot, ~ Stroll, ~ Balcony, ~ Calling, ~ in *
+  light: ~ Morning, ~ Daybreak
   dark: ~ by Night, ~ at Dusk
+  vivid: ~ at Noon
 themes:
   Paris:
     about: elegant romantic travel parisian french france
@@ -183,3 +187,51 @@ themes:
     Red Heart of ~: rust ochre sky mahogany sand
     Gum Trees of ~: eucalyptus sunflower bone clay army
     Beaches of ~: lagoon wheat white marine coral
+  Italy:
+    about: warm travel italian rome roman milan naples
+    nouns: Piazza Trattoria Villa
+    Old ~: terracotta ochre olive cream umber
+    ~ at the Table: tomato holly ivory wheat wine
+    Coast of ~: cerulean lemon salmon chalk ivy
+  Spain:
+    about: warm bold travel spanish barcelona seville madrid andalusia
+    nouns: Plaza Tiles Siesta
+    Southern ~: red sunflower onyx cream sienna
+    Mosaics of ~: cobalt tangerine turquoise ivory mustard
+    Plains of ~: ochre olive chalk brick sky
+  Greece:
+    about: fresh cool travel greek athens mykonos crete
+    nouns: Harbor Taverna Ferry
+    Islands of ~: cobalt white sky sand magenta
+    Ancient ~: terracotta onyx bone ochre olive
+    Olive Groves of ~: olive cerulean chalk straw marine
+  Norway:
+    about: cool natural travel norwegian oslo finland lapland
+    nouns: Fjord Cabin Harbor
+    Fishing Villages of ~: brick marine snow mustard slate
+    Fjords of ~: petrol fern fog slate frost
+    Polar ~: navy spearmint ice iris snow
+  Amsterdam:
+    about: vintage travel netherlands dutch holland
+    nouns: Canal Bicycle Gables
+    Canals of ~: brick spruce cream charcoal dusty-blue
+    ~ in Bloom: orange flamingo leaf ivory navy
+    Tiles of ~: sapphire porcelain powder ochre umber
+  Korea:
+    about: calm modern travel korean seoul hanbok
+    nouns: Palace Lantern Teahouse
+    Palaces of ~: jade brick cobalt honey ivory
+    Silks of ~: peony celadon butter indigo pearl
+    Neon ~: hot-pink iris aqua midnight white
+  Kenya:
+    about: warm earthy travel africa african nairobi
+    nouns: Plains Beadwork Sunrise
+    Beads of ~: red cobalt marigold onyx ivory
+    Grasslands of ~: ochre olive sienna wheat espresso
+    Coast of ~: turquoise sand mahogany chalk coral
+  Alaska:
+    about: cool natural travel canada canadian yukon
+    nouns: Cabin Trail Inlet
+    Wild ~: spruce glacier slate snow walnut
+    Tundra of ~: rust mustard steel pine mist
+    ~ in Midwinter: prussian ice peach chambray white

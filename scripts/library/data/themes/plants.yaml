@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Garden, ~ Study, ~ Season, ~ Sketch, ~ Walk, ~ Print, ~ Lane, ~ Cottage, ~ Corner, Wild ~, ~ and *, * ~
-  light: ~ Morning, ~ in the Sun
+  any: ~ Study, ~ Season, ~ Sketch, ~ Walk, ~ Print, ~ Lane, ~ Corner, ~ Path, ~ Terrace,
+    ~ Courtyard, ~ Pattern, ~ Wallpaper, ~ Journal, ~ Notes, ~ Motif, ~ Arrangement, ~ Still Life,
+    ~ Engraving, ~ Tapestry, ~ Windowsill, ~ Patch, ~ Cuttings, ~ Portrait, ~ Keepsake, ~ Vignette,
+    ~ Embroidery, ~ in *
+  light: ~ Morning, ~ in Daylight
   dark: ~ at Dusk, ~ in Shade
+  vivid: ~ Show
 themes:
   Floral:
     about: romantic beauty flower flowers bouquet florist bloom petals
@@ -135,3 +139,63 @@ themes:
     Field ~: mushroom bone mocha taupe bark
     Spotted ~: tomato cream moss tan walnut
     Golden ~: ochre oat umber lichen ginger
+  Fern:
+    about: natural fresh ferns frond bracken
+    nouns: Frond Gully Spiral
+    Unfurling ~: fern sprout forest apple dew
+    Pressed ~: moss parchment ivy khaki sepia
+    ~ Grotto: leaf hunter slate celadon pine
+  Palm:
+    about: natural travel palms monstera oasis
+    nouns: Frond Grove Shade
+    Swaying ~: emerald sand sky pine ivory
+    ~ on a Pink Wall: holly pink cream jade hunter
+    Dried ~ Fan: khaki olive linen camel umber
+  Magnolia:
+    about: elegant light romantic camellia gardenia dogwood
+    nouns: Bud Branch Petals
+    Saucer ~: ballet mulberry ivory peony bark
+    Southern ~: ivory forest cognac cream sage
+    ~ against the Sky: blush powder white rosewood driftwood
+  Jasmine:
+    about: light calm beauty honeysuckle
+    nouns: Vine Trellis Garland
+    Climbing ~: ivory fern butter celadon ivy
+    Night-Scented ~: snow midnight juniper vanilla dusk
+    ~ Pearls: cream matcha honey blush olive
+  Marigold:
+    about: warm cheerful marigolds calendula nasturtium zinnia
+    nouns: Garland Bed Petals
+    ~ Border: marigold rust ivy yellow cream
+    ~ Offering: tangerine magenta sunflower maroon vanilla
+    ~ in a Blue Pot: marigold sapphire ivory pumpkin fern
+  Daffodil:
+    about: cheerful fresh daffodils narcissus buttercup
+    nouns: Trumpet Bulbs Bunch
+    Nodding ~: yellow grass ivory tangerine sprout
+    ~ by the Lake: primrose sky fern white sunflower
+    ~ and Crocus: lemon amethyst cream leaf lavender
+  Iris:
+    about: cool elegant irises
+    nouns: Bed Petals Blade
+    Bearded ~: iris lavender sunflower indigo fern
+    ~ by the Stream: ultramarine jade periwinkle ivory pine
+    ~ on Gold Leaf: purple gold ivy cobalt vanilla
+  Dahlia:
+    about: romantic bold dahlias chrysanthemum carnation
+    nouns: Bed Petals Bouquet
+    Dinner-Plate ~: berry coral wine peach moss
+    Pompon ~: fuchsia tangerine ballet plum fern
+    Creamy ~: blush latte ivory rosewood spruce
+  Hibiscus:
+    about: vibrant warm bougainvillea azalea geranium
+    nouns: Hedge Petals Bloom
+    Island ~: strawberry holly mango pink ivory
+    ~ Cooler: raspberry wine coral seashell lime
+    ~ by the Pool: hot-pink turquoise yellow petal emerald
+  Heather:
+    about: muted calm heath moor moorland thistle
+    nouns: Hill Sprig Honey
+    ~ in Bloom: heather mulberry moss thistle umber
+    Misty ~: mauve fog juniper pearl dusk
+    ~ and Gorse: amethyst mustard olive oat storm

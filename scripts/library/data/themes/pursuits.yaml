@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Brand, ~ Studio, ~ Identity, ~ Launch, ~ Journal, ~ Campaign, ~ Poster, ~ Club, ~ Weekly, ~ Guide, ~ *, ~ in *
-  light: Everyday ~
-  dark: ~ after Hours
+  any: ~ Brand, ~ Studio, ~ Identity, ~ Launch, ~ Journal, ~ Campaign, ~ Poster, ~ Club, ~ Weekly,
+    ~ Guide, ~ Logo, ~ Brochure, ~ Newsletter, ~ Magazine, ~ Catalog, ~ Banner, ~ Badge, ~ Signage,
+    ~ Moodboard, ~ Homepage, ~ Handbook, ~ Showcase, ~ Expo, ~ Workshop, ~ Collective, ~ Digest,
+    ~ in *
+  light: ~ Essentials
+  dark: ~ Premiere
+  vivid: ~ Billboard
 themes:
   Travel:
     about: cheerful tourism journey trip wanderlust airline explore voyage

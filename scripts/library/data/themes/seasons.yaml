@@ -1,6 +1,9 @@
 patterns:
-  any: ~ Days, ~ Diary, ~ Sketchbook, Hello ~, ~ Memories, Signs of ~, ~ Air, One Day in ~, ~ Song, ~ *, ~ in *
-  light: ~ Morning, ~ Light, Early ~
+  any: ~ Days, ~ Diary, ~ Sketchbook, Hello ~, ~ Memories, Signs of ~, ~ Air, One Day in ~, ~ Song,
+    ~ Postcard, ~ Wardrobe, ~ Weekend, ~ Table, ~ Stroll, ~ Letters, ~ Journal, ~ Window, ~ Market,
+    ~ Afternoon, ~ Almanac, ~ Landscape, ~ Playlist, ~ Getaway, Waiting for ~, Ode to ~, Heart of ~,
+    ~ in *
+  light: ~ Morning, Early ~
   dark: ~ Evening, ~ Shadows, End of ~
 themes:
   Spring:

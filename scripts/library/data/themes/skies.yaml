@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Watch, ~ Song, ~ Study, ~ Story, ~ Glow, ~ Dance, ~ Drift, Chasing the ~, After the ~, ~ *, * ~, ~ in *
-  light: ~ Veil
-  dark: ~ Shadows
+  any: ~ Watch, ~ Song, ~ Study, ~ Story, ~ Dance, ~ Drift, ~ Sketch, ~ Journal, ~ Postcard, ~ Poem,
+    ~ Sonata, ~ Reverie, ~ Echo, ~ Chaser, ~ Diary, ~ Notes, ~ Scene, ~ Impression, ~ Interlude,
+    ~ Almanac, ~ Print, ~ Memories, ~ Ballad, ~ Panorama, ~ Waltz, Painted ~, ~ in *
+  light: ~ Veil, ~ Whisper
+  dark: ~ Shadows, ~ Nocturne
+  vivid: ~ Spectacle
 themes:
   Sunset:
     about: warm romantic sundown evening afterglow sunsets
@@ -142,3 +145,57 @@ themes:
     Sea ~: duck-egg powder white verdigris oat
     North ~ Blowing: fog denim frost steel storm
     Prairie ~: straw mist sage ivory chambray
+  Dawn:
+    about: dreamy light daybreak
+    nouns: Chorus Horizon Dew
+    Rosy ~: blush periwinkle butter peach dusk
+    Just before ~: wisteria navy melon powder cream
+    ~ over the Fields: peach celadon ivory honey steel
+  Dusk:
+    about: moody dreamy evening nightfall
+    nouns: Horizon Swallows Lamps
+    Gathering ~: dusk dusty-rose navy apricot heather
+    ~ in the City: indigo amber mauve midnight salmon
+    ~ on the Water: heather denim peach ink thistle
+  Mist:
+    about: calm muted light misty haze hazy dew
+    nouns: Valley Bank Trail
+    Rising ~: mist eucalyptus snow steel juniper
+    ~ at Sunrise: fog blush pearl heather powder
+    ~ on the Loch: duck-egg slate porcelain dusty-blue spruce
+  Smoke:
+    about: moody neutral smoky smokey ashes cinder
+    nouns: Plume Rings Trail
+    Curling ~: ash charcoal platinum slate smoke
+    ~ and Cinders: smoke burnt-orange onyx pebble maroon
+    Incense ~: heather graphite bone mushroom aubergine
+  Lightning:
+    about: bold dark energetic thunder thunderbolt electricity
+    nouns: Bolt Strike Flash
+    Forked ~: lemon midnight iris snow storm
+    ~ in Violet Clouds: violet nightshade moonlight periwinkle indigo
+    ~ over the Sea: cyan ink white cobalt slate
+  Ember:
+    about: warm moody embers smolder coals
+    nouns: Glow Bed Sparks
+    Last ~: vermilion onyx amber oxblood graphite
+    ~ and Ash: burnt-orange ash espresso apricot maroon
+    Drifting ~: orange midnight mango garnet plum
+  Frost:
+    about: cool light frosty frozen icicle
+    nouns: Crystals Ferns Pane
+    Overnight ~: frost powder silver white chambray
+    ~ on the Grass: ice sage snow duck-egg juniper
+    ~ at Sunrise: glacier ballet periwinkle white steel
+  Sunshine:
+    about: cheerful warm sunny sunlight
+    nouns: Rays Porch Hour
+    Pure ~: yellow butter marigold ivory tangerine
+    ~ and Blue Skies: sunflower sky white azure primrose
+    ~ through Leaves: primrose apple cream honey fern
+  Nebula:
+    about: mysterious dreamy cosmic stardust supernova interstellar
+    nouns: Cloud Dust Pillars
+    Glowing ~: magenta indigo cyan nightshade lilac
+    Crab ~ Filaments: teal amber midnight rust glacier
+    Rosette ~: orchid grape flamingo black periwinkle

@@ -1,7 +1,10 @@
 patterns:
-  any: ~ Study, ~ Edit, ~ Print, ~ Studio, ~ Poster, ~ Pattern, ~ Touch, ~ Room, ~ Mix, ~ Notes, Simply ~, ~ *, ~ in *
-  light: ~ Daylight
-  dark: ~ Evening
+  any: ~ Study, ~ Edit, ~ Print, ~ Studio, ~ Poster, ~ Pattern, ~ Touch, ~ Room, ~ Mix, ~ Notes,
+    ~ Moodboard, ~ Lookbook, ~ Collage, ~ Motif, ~ Accents, ~ Details, ~ Corner, ~ Cover, ~ Label,
+    ~ Layers, ~ Postcard, ~ Sketchbook, ~ Storefront, ~ Textile, ~ Tiles, ~ Wardrobe, Simply ~, ~ *
+  light: ~ Daylight, ~ Afternoon
+  dark: ~ Evening, ~ Nocturne
+  vivid: ~ Statement, ~ Remix
 themes:
   Pastel:
     about: dreamy pastels pale soft powdery

@@ -1,7 +1,11 @@
 patterns:
-  any: ~ Brand, ~ Studio, ~ Identity, ~ Launch, ~ Journal, ~ Campaign, ~ Poster, ~ Club, ~ Weekly, ~ Guide, ~ *, ~ in *
-  light: Everyday ~
-  dark: ~ after Hours
+  any: ~ Brand, ~ Studio, ~ Identity, ~ Launch, ~ Journal, ~ Campaign, ~ Poster, ~ Club, ~ Weekly,
+    ~ Guide, ~ Logo, ~ Brochure, ~ Newsletter, ~ Magazine, ~ Catalog, ~ Banner, ~ Badge, ~ Signage,
+    ~ Moodboard, ~ Homepage, ~ Handbook, ~ Showcase, ~ Expo, ~ Workshop, ~ Collective, ~ Digest,
+    ~ in *
+  light: ~ Essentials
+  dark: ~ Premiere
+  vivid: ~ Billboard
 themes:
   Tech:
     about: modern cool technology software digital saas app computer ai
@@ -125,3 +129,75 @@ themes:
     Grand ~: burgundy gold cream walnut navy
     Boutique ~: peacock clay linen brass charcoal
     Resort ~: sand verdigris ivory toffee petrol
+  Cafe:
+    about: cozy hospitality food coffeehouse coffeeshop roastery
+    nouns: Awning Terrace Counter
+    Corner ~: mocha cream pine caramel espresso
+    Sidewalk ~: burgundy ivory tan onyx brass
+    Sunny ~: latte peach sage chalk cocoa
+  Florist:
+    about: romantic natural floristry
+    nouns: Window Apron Wrap
+    Village ~: peony forest cream sage raspberry
+    Modern ~: coral hunter blush matcha ivory
+    Wedding ~: blush eucalyptus pearl mauve spruce
+  Real Estate:
+    about: serious elegant construction realtor realty property housing mortgage
+    nouns: Listing Sign Office
+    Prime ~: navy gold ivory slate greige
+    Family ~: teal coral chalk sand gunmetal
+    Country ~: forest tan linen brick charcoal
+  Dental:
+    about: health fresh dentist orthodontist teeth
+    nouns: Clinic Smile Care
+    Family ~: turquoise white marine mint ice
+    Gentle ~: seafoam blush snow verdigris slate
+    Modern ~: azure frost navy aqua silver
+  Crypto:
+    about: tech finance dark blockchain trading web3
+    nouns: Wallet Exchange Token
+    ~ Ledger: violet midnight neon-mint iris snow
+    ~ Coin: marigold onyx white graphite amber
+    ~ Charts: jade ink watermelon gunmetal porcelain
+  Security:
+    about: tech serious cybersecurity privacy defense police
+    nouns: Shield Badge Console
+    Network ~: navy cyan gunmetal frost blue
+    ~ Alert: onyx scarlet silver graphite white
+    Home ~: sapphire sunflower snow slate ink
+  Plumbing:
+    about: construction cool plumber heating hvac electrician handyman repair
+    nouns: Van Toolbox Sign
+    Trusted ~: cerulean navy white orange fog
+    ~ and Heating: blue scarlet snow gunmetal sky
+    Copper ~: copper petrol chalk steel ink
+  Logistics:
+    about: construction modern shipping freight delivery transport cargo
+    nouns: Fleet Depot Route
+    Express ~: orange navy white steel mango
+    Harbor ~: marine rust mustard fog gunmetal
+    Green ~: kelly charcoal tan snow lime
+  Charity:
+    about: cheerful education nonprofit community volunteer fundraising
+    nouns: Drive Gala Appeal
+    Neighborhood ~: teal marigold ivory coral navy
+    Wildlife ~: ivy honey cream sky bark
+    Relief ~: red chalk charcoal sand cerulean
+  Photography:
+    about: minimal elegant photographer portfolio camera
+    nouns: Darkroom Album Lens
+    Fine Art ~: onyx chalk ash taupe white
+    Film ~: amber petrol cream tomato espresso
+    Portrait ~: latte pearl sage cocoa blush
+  Solar:
+    about: environment tech renewable energy power
+    nouns: Panel Farm Roof
+    Rooftop ~: sunflower sapphire snow sky navy
+    Community ~: marigold kelly ivory pine lime
+    Desert ~: orange ink sand steel butter
+  Aviation:
+    about: travel modern airline airport flight airplane pilot
+    nouns: Livery Hangar Runway
+    Commercial ~: sapphire sky white red silver
+    Vintage ~: denim cream brick tan army
+    Private ~: midnight champagne platinum cognac snow

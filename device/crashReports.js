@@ -1,8 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import { CodedError } from '../libs/errors.js';
 
-const only = (source = {}, keys) => Object.fromEntries(keys.map((key) => [key, source[key]]));
-
 const EVENT_FIELDS = [
   'event_id',
   'timestamp',
@@ -16,44 +14,68 @@ const EVENT_FIELDS = [
 ];
 const FRAME_FIELDS = ['filename', 'function', 'lineno', 'colno', 'in_app'];
 
+/** Sentry takes `type` from the `name` of any `cause`, which could be a user's record. */
+const ERROR_TYPE_PATTERN = /^\w*(Error|Exception)$/;
+
+const pickFields = (source, keys) => Object.fromEntries(keys.map((key) => [key, source?.[key]]));
+
 /**
- * Rebuilds an event from the fields that cannot hold anyone's work. An error's message can quote
- * a title or an SVG, and no pattern finds every title, so the message goes and the stack stays.
+ * Sentry parses every line of `error.stack`, so a line of a multi-line `message` that contains a
+ * slash becomes a frame too. A real frame has a line and a column that are not from `message`.
  */
-function withoutContent(event, { originalException }) {
+const isCodeFrame = ({ lineno, colno }, message = '') =>
+  colno !== undefined && !message.includes(`:${lineno}:`);
+
+const redactException = ({ type, value, mechanism, stacktrace }, errorCode) => ({
+  type: ERROR_TYPE_PATTERN.test(type) ? type : 'Error',
+  value: errorCode ?? 'Message withheld',
+  mechanism: mechanism && pickFields(mechanism, ['type', 'handled']),
+  stacktrace: stacktrace?.frames && {
+    frames: stacktrace.frames
+      .filter((frame) => isCodeFrame(frame, value))
+      .map((frame) => pickFields(frame, FRAME_FIELDS))
+  }
+});
+
+/**
+ * Rebuilds `event` from an allowlist of fields, or returns null if it is not an error. A message
+ * can quote a title or an SVG, and no pattern matches every title, so only the stack is kept.
+ */
+function redactEvent(event, { originalException }) {
   if (!event.exception?.values) return null;
-  const values = event.exception.values.map(({ type, mechanism, stacktrace }) => ({
-    type,
-    value: originalException instanceof CodedError ? originalException.code : 'Message withheld',
-    mechanism: only(mechanism, ['type', 'handled']),
-    stacktrace: { frames: stacktrace?.frames?.map((frame) => only(frame, FRAME_FIELDS)) }
-  }));
+  const errorCode = originalException instanceof CodedError ? originalException.code : undefined;
   return {
-    ...only(event, EVENT_FIELDS),
-    exception: { values },
+    ...pickFields(event, EVENT_FIELDS),
+    exception: {
+      values: event.exception.values.map((exception) => redactException(exception, errorCode))
+    },
     contexts: {
-      os: only(event.contexts?.os, ['name', 'version']),
-      device: only(event.contexts?.device, ['family', 'model'])
+      os: pickFields(event.contexts?.os, ['name', 'version']),
+      device: pickFields(event.contexts?.device, ['family', 'model'])
     }
   };
 }
 
-/** Starts Sentry if there is a DSN. Without one, `report` sends nothing anywhere. */
+/** Starts Sentry if `dsn` is set. Otherwise `report` does nothing. */
 export function createCrashReports(dsn) {
-  if (dsn) {
-    Sentry.init({
-      dsn,
-      beforeSend: withoutContent,
-      maxBreadcrumbs: 0,
-      sendClientReports: false,
-      enableAutoSessionTracking: false,
-      enableAutoPerformanceTracing: false,
-      // Events that the native SDKs raise themselves would not pass through `beforeSend`.
-      enableNativeCrashHandling: false,
-      enableNdk: false,
-      enableAppHangTracking: false,
-      enableWatchdogTerminationTracking: false
-    });
-  }
-  return { report: (error) => void Sentry.captureException(error) };
+  if (!dsn) return { report() {} };
+
+  Sentry.init({
+    dsn,
+    beforeSend: redactEvent,
+    maxBreadcrumbs: 0,
+    sendClientReports: false,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    // Events that the native SDKs raise themselves would not pass through `beforeSend`.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false
+  });
+  return {
+    report(error) {
+      Sentry.captureException(error);
+    }
+  };
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { FREE_SLOTS } from '../constants/limits.js';
 import { CodedError } from '../libs/errors.js';
-import { colorAt, extractPalette, keepPicks } from '../libs/extract/index.js';
+import { colorAt, extractPalette, findNextColor, keepPicks } from '../libs/extract/index.js';
 import { services } from './services.js';
 
 /** The photo on the Extract tab and its colors. It lives in memory only. */
@@ -11,6 +11,7 @@ const useExtraction = create(() => ({
   colors: [],
   selected: null,
   dragged: null,
+  isChoosing: false,
   isReading: false,
   problem: null
 }));
@@ -20,7 +21,10 @@ const { getState, setState } = useExtraction;
 
 let latestRequest = 0;
 
-const problemOf = (error) => (error instanceof CodedError ? error.code : 'unreadable');
+/** Error codes that have a message of their own under `extract.problems`. */
+const PROBLEM_CODES = ['photosDenied', 'transparent'];
+
+const getProblemCode = (error) => (PROBLEM_CODES.includes(error?.code) ? error.code : 'unreadable');
 
 async function readColors(uri) {
   const photo = await services().photos.read(uri);
@@ -33,17 +37,22 @@ async function readColors(uri) {
 export async function openPhoto(uri) {
   const request = ++latestRequest;
   setState({ isReading: true, problem: null });
-  const outcome = await readColors(uri).catch((error) => ({ problem: problemOf(error) }));
+  const outcome = await readColors(uri).catch((error) => ({ problem: getProblemCode(error) }));
   if (request === latestRequest) setState({ ...outcome, isReading: false });
 }
 
 export async function choosePhoto() {
+  if (getState().isChoosing) return;
+  // The picker can close seconds before it resolves, while it downloads a photo from the cloud.
+  setState({ isChoosing: true });
   try {
     const uri = await services().photos.choose();
     if (uri) await openPhoto(uri);
     else setState({ problem: null });
   } catch (error) {
-    setState({ problem: problemOf(error) });
+    setState({ problem: getProblemCode(error) });
+  } finally {
+    setState({ isChoosing: false });
   }
 }
 
@@ -58,23 +67,37 @@ export function resetDots() {
   setState({ colors: extractPalette(photo.image, count), selected: null });
 }
 
-/** Samples a color again at `point` (0–1 each way). Over a transparent pixel it stays as it was. */
+const isSamePoint = (first, second) => first.x === second.x && first.y === second.y;
+
+/** Replaces the color at `index`, unless `picked` is null or is the pixel that it already has. */
+function setPickedColor(index, picked) {
+  const colors = [...getState().colors];
+  // A gesture event can arrive after the count has been reduced.
+  if (!picked || index >= colors.length) return;
+  if (isSamePoint(picked.samplePoint, colors[index].samplePoint)) return;
+  colors[index] = { ...picked, isPicked: true };
+  setState({ colors });
+}
+
+/** Samples the color at `index` again at `point` (0–1 on each axis), unless it is transparent. */
 export function moveDot(index, point) {
+  setPickedColor(index, colorAt(getState().photo.image, point));
+}
+
+/** Moves the dot at `index` one step along the unit vector `direction`, and returns its HEX. */
+export function stepDot(index, direction) {
   const { photo, colors } = getState();
-  const found = colorAt(photo.image, point);
-  if (!found) return;
-  setState({
-    colors: colors.map((color, at) => (at === index ? { ...found, isPicked: true } : color))
-  });
+  setPickedColor(index, findNextColor(photo.image, colors[index].samplePoint, direction));
+  return getState().colors[index].hex;
 }
 
 export function toggleDot(index) {
   setState(({ selected }) => ({ selected: selected === index ? null : index }));
 }
 
-export function liftDot(index) {
+export function startDrag(index) {
   services().haptics.tick();
   setState({ dragged: index, selected: null });
 }
 
-export const dropDot = () => setState({ dragged: null });
+export const endDrag = () => setState({ dragged: null });

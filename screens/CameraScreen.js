@@ -15,7 +15,7 @@ export default function CameraScreen({ navigation }) {
   const settingsAction = useSettingsAction();
   const [hasFailed, setFailed] = useState(false);
 
-  function leaveAnd(action) {
+  function goBackAndRun(action) {
     navigation.goBack();
     action();
   }
@@ -23,7 +23,7 @@ export default function CameraScreen({ navigation }) {
   if (access === 'granted' && !hasFailed) {
     return (
       <Viewfinder
-        onPhoto={(uri) => leaveAnd(() => openPhoto(uri))}
+        onPhoto={(uri) => goBackAndRun(() => openPhoto(uri))}
         onFailure={() => setFailed(true)}
       />
     );
@@ -33,7 +33,7 @@ export default function CameraScreen({ navigation }) {
   const retryAction = { label: t('common.retry'), onPress: () => setFailed(false) };
   return (
     <Screen>
-      {access === 'asking' ? (
+      {access === 'pending' ? (
         <Loading label={t('extract.camera.asking')} />
       ) : (
         <EmptyState
@@ -45,7 +45,7 @@ export default function CameraScreen({ navigation }) {
           <Button
             label={t('extract.camera.chooseInstead')}
             variant="plain"
-            onPress={() => leaveAnd(choosePhoto)}
+            onPress={() => goBackAndRun(choosePhoto)}
           />
         </EmptyState>
       )}

@@ -27,14 +27,14 @@ export default function ExtractScreen({ navigation }) {
   const photo = useExtraction((state) => state.photo);
   const problem = useExtraction((state) => state.problem);
   const isReading = useExtraction((state) => state.isReading);
-  const wanted = useExtraction((state) => state.count);
-  const found = useExtraction((state) => state.colors.length);
+  const requestedCount = useExtraction((state) => state.count);
+  const foundCount = useExtraction((state) => state.colors.length);
 
   useLayoutEffect(() => {
     navigation.setOptions({ headerRight: () => <ResetDotsButton /> });
   }, [navigation]);
 
-  function edit() {
+  function openEditor() {
     const { colors } = useExtraction.getState();
     const slots = colors.map(({ hex, samplePoint }) => makeSlot(hex, { samplePoint }));
     // A palette can be synced, so it keeps neither the photo's name nor its address.
@@ -47,7 +47,7 @@ export default function ExtractScreen({ navigation }) {
       <Button
         label={t('extract.usePalette')}
         disabled={isReading}
-        onPress={edit}
+        onPress={openEditor}
         style={styles.fill}
       />
     </View>
@@ -78,7 +78,9 @@ export default function ExtractScreen({ navigation }) {
       {!isReading && photo && (
         <>
           <SourceButtons isQuiet />
-          {found < wanted && <Notice message={t('extract.fewer', { count: found })} />}
+          {foundCount < requestedCount && (
+            <Notice message={t('extract.fewer', { count: foundCount })} />
+          )}
           <View style={styles.result}>
             <PhotoStage photo={photo} />
             <FoundColors />

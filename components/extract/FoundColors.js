@@ -22,6 +22,7 @@ const Band = memo(function Band({ index, color, name, isActive }) {
         .filter(Boolean)
         .join(', ')}
       accessibilityHint={t('extract.selectHint')}
+      accessibilityState={{ selected: isActive }}
       onPress={() => toggleDot(index)}
       style={[styles.band, { backgroundColor: hex }]}
     >

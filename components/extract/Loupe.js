@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { themed } from '../../hooks/useTheme.js';
+import useTheme, { themed } from '../../hooks/useTheme.js';
 import { inkFor } from '../../libs/color/index.js';
 import { colorAt } from '../../libs/extract/index.js';
 import AppText from '../AppText.js';
@@ -21,14 +21,15 @@ function centerFor({ x, y }, stage) {
 
 /** The pixels around a dragged dot, ringed in its color. `anchor` is the dot's place on `stage`. */
 export default function Loupe({ image, color, anchor, stage }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const { hex, samplePoint } = color;
   const { x, y } = centerFor(anchor, stage);
-  const hexAt = (right, down) =>
+  const getCellColor = (right, down) =>
     colorAt(image, {
       x: samplePoint.x + right / image.width,
       y: samplePoint.y + down / image.height
-    })?.hex;
+    })?.hex ?? colors.sunken;
 
   return (
     <View
@@ -43,7 +44,10 @@ export default function Loupe({ image, color, anchor, stage }) {
         {STEPS.map((down) => (
           <View key={down} style={styles.row}>
             {STEPS.map((right) => (
-              <View key={right} style={[styles.cell, { backgroundColor: hexAt(right, down) }]} />
+              <View
+                key={right}
+                style={[styles.cell, { backgroundColor: getCellColor(right, down) }]}
+              />
             ))}
           </View>
         ))}
@@ -78,8 +82,7 @@ const useStyles = themed(({ colors, radius, shadow, space }) => ({
     width: LENS,
     height: LENS,
     overflow: 'hidden',
-    borderRadius: radius.round,
-    backgroundColor: colors.sunken
+    borderRadius: radius.round
   },
   row: { flex: 1, flexDirection: 'row' },
   cell: { flex: 1 },

@@ -33,6 +33,8 @@ const Photo = memo(function Photo({ picture, width, height, selected, isRounded 
           accessibilityLabel={t('extract.photo')}
           source={picture}
           contentFit="fill"
+          // The colors are sampled from the first frame of an animated image.
+          autoplay={false}
           draggable={false}
           style={styles.photo}
         />

@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -8,56 +9,68 @@ import Animated, {
   useSharedValue
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { dropDot, liftDot, moveDot, toggleDot } from '../../hooks/useExtraction.js';
+import { endDrag, moveDot, startDrag, stepDot, toggleDot } from '../../hooks/useExtraction.js';
 import { themed } from '../../hooks/useTheme.js';
 import DotFace from './DotFace.js';
 
 /** Less than a scroll view needs, so that a drag from a dot never scrolls the page. */
 const DRAG_DISTANCE = 2;
-const NUDGE = 0.04;
-const NUDGES = { left: [-NUDGE, 0], right: [NUDGE, 0], up: [0, -NUDGE], down: [0, NUDGE] };
+
+/** The screen reader's actions, which replace dragging. */
+const DIRECTIONS = {
+  left: { x: -1, y: 0 },
+  right: { x: 1, y: 0 },
+  up: { x: 0, y: -1 },
+  down: { x: 0, y: 1 }
+};
 
 /** A draggable marker on a photo that is shown at `width` × `height`. */
 function SampleDot({ index, color, width, height, isActive }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { x, y } = color.samplePoint;
-  const home = useDerivedValue(() => ({ x, y }), [x, y]);
-  const grip = useSharedValue(null);
-  const held = useSharedValue(null);
+  const samplePoint = useDerivedValue(() => ({ x, y }), [x, y]);
+  const touchOffset = useSharedValue(null);
+  const dragPoint = useSharedValue(null);
 
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
+      .withTestId(`dot-drag-${index}`)
       .minDistance(DRAG_DISTANCE)
       .onBegin(({ absoluteX, absoluteY }) => {
-        grip.value = { x: home.value.x - absoluteX / width, y: home.value.y - absoluteY / height };
-      })
-      .onStart(() => scheduleOnRN(liftDot, index))
-      .onUpdate(({ absoluteX, absoluteY }) => {
-        held.value = {
-          x: clamp(grip.value.x + absoluteX / width, 0, 1),
-          y: clamp(grip.value.y + absoluteY / height, 0, 1)
+        touchOffset.value = {
+          x: samplePoint.value.x - absoluteX / width,
+          y: samplePoint.value.y - absoluteY / height
         };
-        scheduleOnRN(moveDot, index, held.value);
+      })
+      .onStart(() => scheduleOnRN(startDrag, index))
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        dragPoint.value = {
+          x: clamp(touchOffset.value.x + absoluteX / width, 0, 1),
+          y: clamp(touchOffset.value.y + absoluteY / height, 0, 1)
+        };
+        scheduleOnRN(moveDot, index, dragPoint.value);
       })
       .onEnd(() => {
-        held.value = null;
-        scheduleOnRN(dropDot);
+        dragPoint.value = null;
+        scheduleOnRN(endDrag);
       });
     return Gesture.Race(
       drag,
       Gesture.Tap().onStart(() => scheduleOnRN(toggleDot, index))
     );
-  }, [grip, held, home, index, width, height]);
+  }, [touchOffset, dragPoint, samplePoint, index, width, height]);
 
-  const place = useAnimatedStyle(() => {
-    const point = held.value ?? home.value;
+  const positionStyle = useAnimatedStyle(() => {
+    const point = dragPoint.value ?? samplePoint.value;
     return { transform: [{ translateX: point.x * width }, { translateY: point.y * height }] };
   }, [width, height]);
 
-  function nudge({ nativeEvent }) {
-    const [right, down] = NUDGES[nativeEvent.actionName];
-    moveDot(index, { x: x + right, y: y + down });
+  const getLabel = (hex) => t('extract.dot', { number: index + 1, hex });
+
+  function handleAccessibilityAction({ nativeEvent }) {
+    const hex = stepDot(index, DIRECTIONS[nativeEvent.actionName]);
+    AccessibilityInfo.announceForAccessibility(getLabel(hex));
   }
 
   return (
@@ -65,13 +78,13 @@ function SampleDot({ index, color, width, height, isActive }) {
       <Animated.View
         accessible
         role="img"
-        aria-label={t('extract.dot', { number: index + 1, hex: color.hex })}
-        accessibilityActions={Object.keys(NUDGES).map((name) => ({
+        aria-label={getLabel(color.hex)}
+        accessibilityActions={Object.keys(DIRECTIONS).map((name) => ({
           name,
           label: t(`extract.nudge.${name}`)
         }))}
-        onAccessibilityAction={nudge}
-        style={[styles.target, isActive && styles.raised, place]}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={[styles.target, isActive && styles.raised, positionStyle]}
       >
         <DotFace hex={color.hex} number={index + 1} isActive={isActive} />
       </Animated.View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { ROUTES } from '../../constants/routes.js';
-import { choosePhoto } from '../../hooks/useExtraction.js';
+import useExtraction, { choosePhoto } from '../../hooks/useExtraction.js';
 import { themed } from '../../hooks/useTheme.js';
 import Button from '../Button.js';
 
@@ -14,6 +14,7 @@ export default function SourceButtons({ isQuiet }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isChoosing = useExtraction((state) => state.isChoosing);
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width / fontScale >= ROOM_FOR_ICONS;
   return (
@@ -23,6 +24,7 @@ export default function SourceButtons({ isQuiet }) {
         icon={hasIcons && 'images-outline'}
         variant={isQuiet ? 'secondary' : 'primary'}
         compact={isQuiet}
+        busy={isChoosing}
         onPress={choosePhoto}
         style={styles.button}
       />

@@ -61,6 +61,16 @@ export default function StillLife() {
       <Rect x={-600} y={194} width={1560} height={70} fill={PAINT.table} />
       <Path d="M70 194H254L300 262H92Z" fill={PAINT.tableLight} />
 
+      {/* The lamp is above the viewBox, so it is visible only in a tall container. */}
+      <Rect x={275} y={-600} width={2} height={520} fill={PAINT.leafShade} />
+      <Circle cx={276} cy={-40} r={11} fill={PAINT.bowl} />
+      <Rect x={270} y={-88} width={12} height={14} rx={3} fill={PAINT.leafShade} />
+      <Path d="M234 -40C234 -62 252 -78 276 -78C300 -78 318 -62 318 -40Z" fill={PAINT.leaf} />
+      <Path
+        d="M276 -78C300 -78 318 -62 318 -40H303C303 -60 293 -75 276 -78Z"
+        fill={PAINT.leafShade}
+      />
+
       <G fill={PAINT.tableShade}>
         <Ellipse cx={142} cy={217} rx={48} ry={6} />
         <Ellipse cx={256} cy={223} rx={44} ry={5.5} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +10,17 @@ import IconButton from '../IconButton.js';
 import Screen from '../Screen.js';
 import Tappable from '../Tappable.js';
 
-/** The live camera. `onPhoto` gets the address of the picture taken. */
+/** The live camera. `onPhoto` receives the URI of the captured photo. */
 export default function Viewfinder({ onPhoto, onFailure }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const camera = useRef(null);
+  // A link can open another screen over this one, which must turn the camera and its torch off.
+  const isFocused = useIsFocused();
   const [isReady, setReady] = useState(false);
   const [isTaking, setTaking] = useState(false);
   const [isFront, setFront] = useState(false);
-  const [isLit, setLit] = useState(false);
+  const [isTorchOn, setTorchOn] = useState(false);
 
   async function takePhoto() {
     setTaking(true);
@@ -38,13 +41,13 @@ export default function Viewfinder({ onPhoto, onFailure }) {
       </AppText>
       <View style={styles.controls}>
         <IconButton
-          icon={isLit ? 'flashlight' : 'flashlight-outline'}
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           label={t('extract.camera.light')}
           role="switch"
-          aria-checked={isLit}
-          tone={isLit ? 'accent' : 'text'}
+          aria-checked={isTorchOn}
+          tone={isTorchOn ? 'accent' : 'text'}
           disabled={isFront}
-          onPress={() => setLit(!isLit)}
+          onPress={() => setTorchOn(!isTorchOn)}
           style={styles.side}
         />
         <Tappable
@@ -60,7 +63,7 @@ export default function Viewfinder({ onPhoto, onFailure }) {
           label={t('extract.camera.flip')}
           onPress={() => {
             setFront(!isFront);
-            setLit(false);
+            setTorchOn(false);
           }}
           style={styles.side}
         />
@@ -70,14 +73,16 @@ export default function Viewfinder({ onPhoto, onFailure }) {
 
   return (
     <Screen scroll={false} footer={controls}>
-      <CameraView
-        ref={camera}
-        facing={isFront ? 'front' : 'back'}
-        enableTorch={isLit}
-        onCameraReady={() => setReady(true)}
-        onMountError={onFailure}
-        style={styles.camera}
-      />
+      {isFocused && (
+        <CameraView
+          ref={camera}
+          facing={isFront ? 'front' : 'back'}
+          enableTorch={isTorchOn}
+          onCameraReady={() => setReady(true)}
+          onMountError={onFailure}
+          style={styles.camera}
+        />
+      )}
     </Screen>
   );
 }

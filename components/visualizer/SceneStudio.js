@@ -18,7 +18,7 @@ import ScenePicker from './ScenePicker.js';
 import ScenePreview from './ScenePreview.js';
 
 // The preview takes at most this fraction of the window's height, so that the roles stay in view.
-const MAX_HEIGHT_FRACTION = 0.53;
+const MAX_HEIGHT_FRACTION = 0.5;
 const MIN_PREVIEW_SIZE = 288;
 
 function usePreviewSize() {

@@ -13,6 +13,7 @@ import {
   apart,
   arch,
   circle,
+  getLightNeutral,
   lighting,
   range,
   rect,
@@ -73,7 +74,7 @@ function Shirt({ paint, copy }) {
 }
 
 function Tote({ paint, copy }) {
-  const { surface, secondary } = paint;
+  const { secondary } = paint;
   const handle = 'M-76 20C-70-90-34-226 0-226S70-90 76 20';
   return (
     <Place at={[596, 312]}>
@@ -83,7 +84,7 @@ function Tote({ paint, copy }) {
         stroke={shift(secondary, -0.1)}
         width={16}
       />
-      <Solid d={TOTE} fill={surface} finish={CLOTH} lift={22}>
+      <Solid d={TOTE} fill={getLightNeutral(paint)} finish={CLOTH} lift={22}>
         <Tiles paint={paint} at={[-162, 196]} columns={4} rows={2} side={81} seed={4} />
         <Brand at={[-122, 62, 244, 88]} size={50} face="serif" align="middle" />
         <Label at={[0, 172]} size={11} align="middle" caps soft text={copy.tote} />

@@ -14,6 +14,7 @@ import {
   down,
   fade,
   foliage,
+  getLightNeutral,
   graphite,
   lighting,
   mix,
@@ -119,7 +120,7 @@ function Easel({ paint, copy }) {
 
 export default function Shopfront({ paint, copy }) {
   const { background, surface, primary, secondary, accent } = paint;
-  const glass = mix(surface, secondary, 0.16);
+  const glass = mix(getLightNeutral(paint), secondary, 0.16);
   const trim = shift(primary, -0.08);
   const street = paving(paint);
   return (

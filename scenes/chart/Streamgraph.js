@@ -10,6 +10,7 @@ import {
   sumOf,
   times
 } from '../kit/index.js';
+import DataShape from '../props/DataShape.js';
 import Lockup from '../props/Lockup.js';
 
 const STEPS = 21;
@@ -107,7 +108,7 @@ export default function Streamgraph({ paint, copy }) {
       <Box at={[0, 734, 800, 66]} fill={paint.surface}>
         <Label at={[48, 38]} size={12} soft text={copy.howToRead} />
         {swells.map((swell, index) => (
-          <Shape
+          <DataShape
             key={index}
             d={circle(743 - (swells.length - 1 - index) * 24, 33, 9)}
             fill={paint.nth(index)}

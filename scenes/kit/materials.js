@@ -13,5 +13,7 @@ export const foliage = ({ secondary }) => mix(LEAF, secondary, 0.15);
 /** The surface role for plinths, lightened on a dark palette so that products separate from it. */
 export const getStoneColor = ({ surface }) =>
   isDark(surface) ? atLightness(surface, 0.66, 0.03) : surface;
+/** The light one of the surface and text roles, for things that must stand out on a dark palette. */
+export const getLightNeutral = ({ surface, text }) => (isDark(surface) ? text : surface);
 export const paving = ({ background }) =>
   atLightness(background, isDark(background) ? 0.34 : 0.8, 0.015);

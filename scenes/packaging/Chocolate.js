@@ -14,6 +14,7 @@ import {
   across,
   apart,
   circle,
+  getLightNeutral,
   grid,
   isDark,
   leaf,
@@ -73,8 +74,7 @@ function getIllustrationGround(paint, barIndex) {
   const candidates = paint.colors.filter((hex) =>
     neighbors.every((neighbor) => colorDistance(hex, neighbor) >= MIN_GROUND_DISTANCE)
   );
-  if (candidates.length > 0) return candidates[barIndex % candidates.length];
-  return isDark(paint.surface) && isDark(paint.primary) ? paint.text : paint.surface;
+  return candidates.length > 0 ? candidates[barIndex % candidates.length] : getLightNeutral(paint);
 }
 
 /** A cacao pod among its leaves, in a box of 216 × 288. */

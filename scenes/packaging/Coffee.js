@@ -21,7 +21,6 @@ import {
   curve,
   down,
   drum,
-  fade,
   graphite,
   lighting,
   oval,
@@ -48,6 +47,7 @@ const HILLS = [
   [452, 428, 440, 456, 430, 424],
   [470, 484, 490, 470, 474, 488]
 ];
+const ROAST_LEVELS = [2, 5];
 const BEANS = [
   [92, 742, 20],
   [138, 764, -40],
@@ -57,12 +57,12 @@ const BEANS = [
   [588, 764, 10]
 ];
 
-function Pouch({ paint, at, scale, fill, roast, copy }) {
+function Pouch({ paint, at, scale, fill, roastIndex, copy }) {
   const color = paint.shapesOn(fill);
-  const [name, notes] = roast;
+  const hillColors = [color(1), color(2), apart(color(2), 0.1), color(0)];
+  const [name, notes] = copy.roasts[roastIndex];
   return (
     <Place at={at} scale={scale}>
-      <Shape d="M40 506L330 500L470 440L250 430Z" fill={across(fade(BLACK, 0.2, 0.16, 0))} />
       <Shape d={oval(176, 508, 210, 22)} fill={POOL} />
       <Solid d={POUCH} fill={fill} finish={FOIL}>
         <Shape d={circle(226, 346, 46)} fill={color(0)} />
@@ -71,7 +71,7 @@ function Pouch({ paint, at, scale, fill, roast, copy }) {
           <Shape
             key={index}
             d={`${curve(spread(0, 340, heights))}V520H0Z`}
-            fill={[color(1), color(2), color(3), color(4)][index]}
+            fill={hillColors[index]}
           />
         ))}
         <Mark at={[170, 112]} size={38} />
@@ -82,7 +82,7 @@ function Pouch({ paint, at, scale, fill, roast, copy }) {
           <Label at={[16, 49]} size={10.5} soft text={notes} />
           <Rule d={`M16 59H200${times(5, (n) => circle(20 + n * 13, 73, 4))}`} opacity={0.4} />
           <Shape
-            d={times(3, (n) => circle(20 + n * 13, 73, 4.5))}
+            d={times(ROAST_LEVELS[roastIndex], (n) => circle(20 + n * 13, 73, 4.5))}
             fill={paint.inkOn(paint.surface)}
           />
           <Label at={[200, 77]} size={10} face="bold" align="end" text={copy.weight} />
@@ -123,7 +123,7 @@ export default function Coffee({ paint, copy }) {
   return (
     <>
       <Room horizon={590} floor={apart(background, 0.07)}>
-        <Shape d={circle(470, 360, 300)} fill={blendKeepingHue(background, paint.accent, 0.4)} />
+        <Shape d={circle(470, 360, 300)} fill={blendKeepingHue(background, paint.accent, 0.2)} />
         <Sprig at={[850, 300]} turn={-48} scale={1.9} fill={BLACK} opacity={0.06} />
       </Room>
       <Pouch
@@ -131,17 +131,10 @@ export default function Coffee({ paint, copy }) {
         at={[400, 226]}
         scale={0.86}
         fill={secondary}
-        roast={copy.roasts[1]}
+        roastIndex={1}
         copy={copy}
       />
-      <Pouch
-        paint={paint}
-        at={[42, 140]}
-        scale={1.12}
-        fill={primary}
-        roast={copy.roasts[0]}
-        copy={copy}
-      />
+      <Pouch paint={paint} at={[42, 140]} scale={1.12} fill={primary} roastIndex={0} copy={copy} />
       <Cup paint={paint} />
       <Shape
         d={BEANS.map(([x, y]) => oval(x + 5, y + 9, 18, 7)).join('')}

@@ -2,24 +2,28 @@ import { useCallback, useMemo, useState } from 'react';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** The library's answer to a query, the `entries` read of it so far, and `showMore` for the next. */
+/** Days since 1970 by the local calendar. */
+function getLocalDay() {
+  const now = new Date();
+  return Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()) / DAY_MS;
+}
+
+/** The `result` of `query`, the `entries` loaded from it so far, and `loadMore` for the next page. */
 export default function useResults(library, query) {
-  // The browse page changes from day to day, and never while it is being looked at.
-  const [shuffle] = useState(() => Math.floor(Date.now() / DAY_MS));
-  const first = useMemo(() => {
-    const result = library.find({ ...query, shuffle });
+  const initial = useMemo(() => {
+    const result = library.find({ ...query, day: getLocalDay() });
     return { result, entries: result.nextPage() };
-  }, [library, query, shuffle]);
+  }, [library, query]);
+  const [paged, setPaged] = useState(initial);
 
-  const { result } = first;
-  const [longer, setLonger] = useState(first);
-  const showMore = useCallback(() => {
+  const loadMore = useCallback(() => {
+    const { result } = initial;
     const page = result.nextPage();
-    setLonger((shown) => ({
+    setPaged((previous) => ({
       result,
-      entries: (shown.result === result ? shown : first).entries.concat(page)
+      entries: (previous.result === result ? previous : initial).entries.concat(page)
     }));
-  }, [first, result]);
+  }, [initial]);
 
-  return { ...(longer.result === result ? longer : first), showMore };
+  return { ...(paged.result === initial.result ? paged : initial), loadMore };
 }

@@ -1,28 +1,25 @@
-import { memo, useDeferredValue, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState.js';
-import FilterBar from '../components/explore/FilterBar.js';
+import KindSwitch from '../components/explore/KindSwitch.js';
 import Results from '../components/explore/Results.js';
-import SearchHeader from '../components/explore/SearchHeader.js';
+import SearchBar from '../components/explore/SearchBar.js';
 import Loading from '../components/Loading.js';
 import NewPaletteButton from '../components/NewPaletteButton.js';
 import Screen from '../components/Screen.js';
-import useFilters from '../hooks/useFilters.js';
 import useLibrary from '../hooks/useLibrary.js';
 
-const renderHeader = () => <SearchHeader />;
-const SteadyResults = memo(Results);
+const renderKindSwitch = () => <KindSwitch />;
 
 export default function ExploreScreen({ navigation }) {
   const { t } = useTranslation();
   const { status, library, retry } = useLibrary();
-  // New results are drawn between keystrokes and taps, never in their way.
-  const query = useDeferredValue(useFilters((filters) => filters.query));
-  useLayoutEffect(() => navigation.setOptions({ header: renderHeader }), [navigation]);
+  useLayoutEffect(() => navigation.setOptions({ headerRight: renderKindSwitch }), [navigation]);
 
   return (
     <Screen scroll={false}>
-      {status === 'ready' ? <SteadyResults library={library} query={query} /> : <FilterBar />}
+      <SearchBar />
+      {status === 'ready' && <Results library={library} />}
       {status === 'loading' && <Loading label={t('explore.opening')} />}
       {status === 'failed' && (
         <EmptyState

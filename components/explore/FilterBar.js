@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import useFilters from '../../hooks/useFilters.js';
-import { themed } from '../../hooks/useTheme.js';
 import { TAG_KINDS } from '../../libs/search/index.js';
 import Chip from '../Chip.js';
 import ChipRow from './ChipRow.js';
@@ -42,33 +41,23 @@ function FilterChip({ filter, onPress }) {
 
 /** A chip for each filter, which shows what is chosen and opens its choices. */
 export default function FilterBar({ total }) {
-  const styles = useStyles();
   const [openFilter, setOpenFilter] = useState(null);
 
-  function open(filter) {
+  function openSheet(filter) {
     Keyboard.dismiss();
     setOpenFilter(filter);
   }
 
   return (
-    <View style={styles.bar}>
+    <>
       <ChipRow>
         {FILTERS.map((filter) => (
-          <FilterChip key={filter} filter={filter} onPress={() => open(filter)} />
+          <FilterChip key={filter} filter={filter} onPress={() => openSheet(filter)} />
         ))}
       </ChipRow>
       {openFilter && (
         <FilterSheet filter={openFilter} total={total} onClose={() => setOpenFilter(null)} />
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = themed(({ colors, space }) => ({
-  bar: {
-    paddingVertical: space.xxs,
-    backgroundColor: colors.panel,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line
-  }
-}));

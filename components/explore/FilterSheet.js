@@ -61,7 +61,7 @@ export default function FilterSheet({ filter, total, onClose }) {
             onPress={() => applyFilters({ [filter]: isCount ? null : [] })}
           />
           <Button
-            label={total === undefined ? t('common.done') : t('explore.show', { count: total })}
+            label={t('explore.show', { count: total })}
             onPress={onClose}
             style={styles.show}
           />

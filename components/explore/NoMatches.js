@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import useFilters, { clearChips, hasChips, resetFilters } from '../../hooks/useFilters.js';
+import AppText from '../AppText.js';
 import EmptyState from '../EmptyState.js';
+import SummaryRow from './SummaryRow.js';
 
-/** `isBrief` drops the picture, so that the suggestions under it show without scrolling. */
-export default function NoMatches({ isBrief }) {
+/** `compact` renders one line, so that the suggestions under it show without scrolling. */
+export default function NoMatches({ compact }) {
   const { t } = useTranslation();
   const isFiltered = useFilters(({ query }) => hasChips(query));
-  return (
+  const action = {
+    label: t('explore.clearFilters'),
+    // The typed text is cleared only when no other filter is set.
+    onPress: () => (isFiltered ? clearChips() : resetFilters())
+  };
+
+  return compact ? (
+    <SummaryRow action={action}>
+      <AppText role="heading" variant="label" tone="muted">
+        {t('explore.noMatches')}
+      </AppText>
+    </SummaryRow>
+  ) : (
     <EmptyState
-      icon={isBrief ? undefined : 'search'}
+      icon="search"
       title={t('explore.noMatches')}
-      message={
-        !isBrief && t(isFiltered ? 'explore.noMatchesForFilters' : 'explore.noMatchesForText')
-      }
-      action={{
-        label: t('explore.clearFilters'),
-        compact: isBrief,
-        // What was typed goes only when it is the one thing left to clear.
-        onPress: () => (isFiltered ? clearChips() : resetFilters())
-      }}
+      message={t(isFiltered ? 'explore.noMatchesForFilters' : 'explore.noMatchesForText')}
+      action={action}
     />
   );
 }

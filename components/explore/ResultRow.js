@@ -7,46 +7,42 @@ import useTheme, { themed } from '../../hooks/useTheme.js';
 import AppText from '../AppText.js';
 import Chip from '../Chip.js';
 import EntryTile from '../EntryTile.js';
+import FeaturedTile from './FeaturedTile.js';
 import NearestLabel from './NearestLabel.js';
-import NoMatches from './NoMatches.js';
-import Shelf from './Shelf.js';
+import SuggestionRow from './SuggestionRow.js';
 
-function Tiles({ entries, section, columns }) {
+function TileRow({ entries, section, columnCount }) {
   const styles = useStyles();
   return (
-    <View testID={`row-${section}`} style={styles.row}>
-      {Array.from({ length: columns }, (_, at) =>
-        entries[at] ? (
-          <EntryTile key={at} entry={entries[at]} style={styles.cell} />
+    <View testID={`row-${section}`} style={styles.tiles}>
+      {Array.from({ length: columnCount }, (_, column) =>
+        entries[column] ? (
+          <EntryTile key={column} entry={entries[column]} style={styles.cell} />
         ) : (
-          <View key={at} style={styles.cell} />
+          <View key={column} style={styles.cell} />
         )
       )}
     </View>
   );
 }
 
-function Featured({ entry }) {
+function NearestHeading({ hex }) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <EntryTile featured entry={entry} style={styles.cell} />
+    <View style={styles.heading}>
+      <NearestLabel hex={hex} variant="heading" />
     </View>
   );
 }
 
-function Heading({ section, result: { hex, correction } }) {
+function RelatedHeading({ correction }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.heading}>
-      {section === 'nearest' ? (
-        <NearestLabel hex={hex} variant="heading" />
-      ) : (
-        <AppText role="heading" variant="heading">
-          {t('explore.related')}
-        </AppText>
-      )}
+      <AppText role="heading" variant="heading">
+        {t('explore.related')}
+      </AppText>
       {!!correction && (
         <Chip
           icon="search"
@@ -58,52 +54,60 @@ function Heading({ section, result: { hex, correction } }) {
   );
 }
 
-const Empty = ({ result }) => <NoMatches isBrief={result.related.length > 0} />;
-
-// The list mounts this row a few screens ahead. Its own onEndReached stays silent when a new
-// query's first page is as long as the last one's.
-function More({ shown, onMore }) {
+// Requests the next page when the list mounts it, ahead of the viewport. FlatList's onEndReached
+// does not fire again when a new query's content is as tall as the previous query's.
+function LoadingRow({ loadedCount, onLoadMore }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  useEffect(() => onMore(), [shown, onMore]);
+  useEffect(() => onLoadMore(), [loadedCount, onLoadMore]);
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.more} />
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.accent}
+      style={styles.loading}
+    />
   );
 }
 
-const ROWS = {
-  tiles: Tiles,
-  featured: Featured,
-  shelf: Shelf,
-  heading: Heading,
-  empty: Empty,
-  more: More
+const COMPONENTS_BY_TYPE = {
+  tiles: TileRow,
+  featured: FeaturedTile,
+  suggestions: SuggestionRow,
+  nearestHeading: NearestHeading,
+  relatedHeading: RelatedHeading,
+  loading: LoadingRow
 };
 
 function ResultRow({ type, ...props }) {
-  const Row = ROWS[type];
+  const Row = COMPONENTS_BY_TYPE[type];
   return <Row {...props} />;
 }
 
-// Rows are laid out afresh for each page, with the same entries in new arrays.
-export default memo(
-  ResultRow,
-  ({ entries: before, ...was }, { entries: after, ...now }) =>
-    shallow(was, now) && shallow(before, after)
-);
+// Each page rebuilds the rows, with the same entries in new arrays.
+const arePropsEqual = ({ entries: previousEntries, ...previous }, { entries, ...next }) =>
+  shallow(previous, next) && shallow(previousEntries, entries);
 
-const useStyles = themed(({ space }) => ({
-  row: { flexDirection: 'row', gap: space.md, padding: space.md, paddingTop: 0 },
+export default memo(ResultRow, arePropsEqual);
+
+const useStyles = themed(({ size, space }) => ({
+  tiles: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md
+  },
   cell: { flex: 1 },
   heading: {
+    minHeight: size.touch,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm
   },
-  more: { padding: space.lg }
+  loading: { padding: space.lg }
 }));

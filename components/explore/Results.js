@@ -1,58 +1,65 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import useColumns from '../../hooks/useColumns.js';
+import useFilters from '../../hooks/useFilters.js';
 import useResults from '../../hooks/useResults.js';
 import { themed } from '../../hooks/useTheme.js';
-import { rowsOf } from '../../libs/search/index.js';
-import FilterBar from './FilterBar.js';
+import { createRows } from '../../libs/search/index.js';
 import ResultRow from './ResultRow.js';
 import ResultsHeader from './ResultsHeader.js';
 
 const TILE_WIDTH = 190;
-const LARGE_TEXT = 1.4;
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
-// By position, so that a new query recolors the tiles on screen and mounts none.
-const keyOfRow = (row, at) => String(at);
+// Keyed by index, so that a new query updates the mounted tiles and remounts none.
+const getRowKey = (row, index) => String(index);
 
-export default function Results({ library, query }) {
+const ResultList = memo(function ResultList({ library, query }) {
   const styles = useStyles();
-  const { result, entries, showMore } = useResults(library, query);
+  const { result, entries, loadMore } = useResults(library, query);
   const { fontScale } = useWindowDimensions();
-  const columns = Math.max(useColumns(TILE_WIDTH * fontScale), fontScale < LARGE_TEXT ? 2 : 1);
-  const rows = useMemo(() => rowsOf(result, entries, columns), [result, entries, columns]);
+  const minColumnCount = fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
+  const columnCount = Math.max(useColumns(TILE_WIDTH * fontScale), minColumnCount);
+  const rows = useMemo(
+    () => createRows(result, entries, columnCount),
+    [result, entries, columnCount]
+  );
 
-  const list = useRef(null);
-  useScrollToTop(list);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   useLayoutEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [result]);
 
   const renderRow = useCallback(
-    ({ item }) => <ResultRow {...item} result={result} columns={columns} onMore={showMore} />,
-    [result, columns, showMore]
+    ({ item }) => <ResultRow {...item} onLoadMore={loadMore} />,
+    [loadMore]
   );
 
   return (
-    <>
-      <FilterBar total={result.total} />
-      <FlatList
-        ref={list}
-        testID="results"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOfRow}
-        ListHeaderComponent={<ResultsHeader kind={query.kind} result={result} />}
-        initialNumToRender={5}
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={16}
-        windowSize={5}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </>
+    <FlatList
+      ref={listRef}
+      testID="results"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      ListHeaderComponent={<ResultsHeader result={result} />}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
   );
+});
+
+export default function Results({ library }) {
+  // Deferred, so that a keystroke or a tap interrupts the rendering of new results.
+  const query = useDeferredValue(useFilters((filters) => filters.query));
+  return <ResultList library={library} query={query} />;
 }
 
 const useStyles = themed(({ size, space }) => ({

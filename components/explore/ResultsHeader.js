@@ -1,68 +1,55 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { chooseKind, resetFilters } from '../../hooks/useFilters.js';
+import { resetFilters } from '../../hooks/useFilters.js';
 import { themed } from '../../hooks/useTheme.js';
 import AppText from '../AppText.js';
 import Notice from '../Notice.js';
-import Segmented from '../Segmented.js';
-import Tappable from '../Tappable.js';
+import FilterBar from './FilterBar.js';
 import NearestLabel from './NearestLabel.js';
+import NoMatches from './NoMatches.js';
+import SummaryRow from './SummaryRow.js';
 
-const KINDS = ['all', 'color', 'palette'];
-
-function Summary({ result: { hex, total, namedCount } }) {
+function Summary({ result: { hex, total, namedCount, related } }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  if (total === 0) return <NoMatches compact={related.length > 0} />;
   return (
-    <View style={styles.summary}>
-      <View aria-live="polite" style={styles.count}>
-        {hex && namedCount === 0 ? (
-          <NearestLabel hex={hex} variant="label" />
-        ) : (
-          <AppText variant="label" tone="muted">
-            {t(namedCount ? 'explore.named' : 'explore.results', { count: namedCount || total })}
-          </AppText>
-        )}
-      </View>
-      <Tappable label={t('explore.clearAll')} onPress={() => resetFilters()} style={styles.clear}>
-        <AppText variant="label" tone="accent">
-          {t('explore.clearAll')}
+    <SummaryRow action={{ label: t('explore.clearAll'), onPress: () => resetFilters() }}>
+      {hex && namedCount === 0 ? (
+        <NearestLabel hex={hex} variant="label" />
+      ) : (
+        <AppText variant="label" tone="muted">
+          {t(namedCount ? 'explore.named' : 'explore.results', { count: namedCount || total })}
         </AppText>
-      </Tappable>
-    </View>
+      )}
+    </SummaryRow>
   );
 }
 
-/** What sits above the tiles and scrolls away with them. */
-export default function ResultsHeader({ kind, result }) {
+/** The list header: the filter chips, a HEX error if any, and the result count. */
+function ResultsHeader({ result }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasSummary = !result.isBrowsing && result.total > 0;
   return (
-    <View style={[styles.header, !hasSummary && styles.spaced]}>
+    <View style={[styles.header, result.isBrowsing && styles.withoutSummary]}>
       {result.isBadHex && (
         <Notice
           tone="error"
           title={t('common.invalidHex')}
           message={t('explore.hexRule')}
-          style={styles.spaced}
+          style={styles.notice}
         />
       )}
-      <Segmented
-        label={t('explore.kindSwitch')}
-        options={KINDS.map((value) => ({ value, label: t(`explore.kinds.${value}`) }))}
-        value={kind}
-        onChange={chooseKind}
-      />
-      {hasSummary && <Summary result={result} />}
+      <FilterBar total={result.total} />
+      {!result.isBrowsing && <Summary result={result} />}
     </View>
   );
 }
 
-const useStyles = themed(({ size, space }) => ({
-  header: { paddingHorizontal: space.md, paddingTop: space.sm },
-  spaced: { marginBottom: space.sm },
-  summary: { flexDirection: 'row', alignItems: 'center' },
-  count: { flex: 1 },
-  clear: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.md }
+export default memo(ResultsHeader);
+
+const useStyles = themed(({ space }) => ({
+  header: { paddingTop: space.sm },
+  withoutSummary: { paddingBottom: space.sm },
+  notice: { marginHorizontal: space.lg, marginVertical: space.xs }
 }));

@@ -1,70 +1,92 @@
 import FlatQueue from 'flatqueue';
 import { deltaE2000, writeLab } from '../color/lab.js';
-import { numberColumn } from './columns.js';
-import { LEAF_SIZE, RADIUS_STEPS } from './format.js';
+import { countBits, hasBit, listBits } from './bitset.js';
+import { openNumberColumn } from './columns.js';
+import { DIGIT_OFFSET, LEAF_SIZE, RADIUS_SCALE } from './format.js';
 
-/** A function that gives ΔE2000 from one color, as 0xRRGGBB, to another. */
-export function distanceFrom(origin) {
-  const lab = [0.5, 0.5, 0.5];
-  const convert = (rgb) => writeLab(rgb >> 16, (rgb >> 8) & 255, rgb & 255, lab, 0);
-  convert(origin);
+// Up to this many entries, measuring each is faster than locating them in the tree.
+const MAX_SCANNED_ENTRIES = 200;
+// Orders equal distances by entry index, which puts a color before the palettes that contain it.
+const TIE_BREAK = 1e-12;
+
+/** Returns a function that gives ΔE2000 from `origin`. Both colors are 0xRRGGBB integers. */
+export function createDistanceFunction(origin) {
+  const lab = new Float64Array(3);
+  const convertToLab = (rgb) => writeLab(rgb >> 16, (rgb >> 8) & 255, rgb & 255, lab, 0);
+  convertToLab(origin);
   const [l, a, b] = lab;
   return (rgb) => {
-    convert(rgb);
+    convertToLab(rgb);
     return deltaE2000(l, a, b, lab[0], lab[1], lab[2]);
   };
 }
 
+/** The first point in [from, to) whose entry is in the bitset `allowed`, or `to`. */
+function findAllowedPoint(pointEntries, allowed, from, to) {
+  const digitOffset = DIGIT_OFFSET;
+  for (let point = from; point < to; point++) {
+    // hasBit is inlined: without a JIT the call costs more than the loop body.
+    const index = pointEntries.charCodeAt(point) - digitOffset;
+    if (allowed[index >> 5] & (1 << index)) return point;
+  }
+  return to;
+}
+
 /**
- * A ball tree over every color of every entry. Ball 1 holds all the points, and balls 2n and
- * 2n + 1 hold the two halves of ball n.
+ * A ball tree with one point for each color of each entry. Node 1 holds all points, and nodes 2n and
+ * 2n + 1 hold the halves of node n.
+ *
+ * Returns `rankByDistance(hex, allowed)`, which yields the allowed entries by their nearest color.
  */
-export function openColorTree(data) {
-  const colors = numberColumn(data.pointColors);
-  const owners = numberColumn(data.pointEntries);
-  const centers = numberColumn(data.ballCenters);
-  const radii = numberColumn(data.ballRadii);
+export function openColorTree(data, entries) {
+  const pointColors = openNumberColumn(data.pointColors);
+  const centers = openNumberColumn(data.nodeCenters);
+  const radii = openNumberColumn(data.nodeRadii);
+  const { pointEntries } = data;
 
-  /** Ranks the entries that `allowed` lets through by their nearest color to `hex`. */
-  return function byDistance(hex, allowed) {
-    const distanceTo = distanceFrom(parseInt(hex.slice(1), 16));
-    // Holds entries by their distance, and balls (as negative ids) by the least that theirs can be.
+  return function* rankByDistance(hex, allowed) {
+    const getDistance = createDistanceFunction(parseInt(hex.slice(1), 16));
+    // Holds entry indexes by distance, and node objects by a lower bound on their points' distances.
     const queue = new FlatQueue();
-    const balls = [];
-    const ranked = new Set();
+    const enqueueEntry = (index, rgb) => queue.push(index, getDistance(rgb) + index * TIE_BREAK);
 
-    function offerBall(ball, from, to, first) {
-      while (first < to && allowed[owners.at(first)] === 0) first++;
-      if (first >= to) return;
-      const nearest = distanceTo(centers.at(ball)) - radii.at(ball) / RADIUS_STEPS;
-      queue.push(-balls.push({ ball, from, to, first }), nearest);
+    function enqueueNode(node, from, to, searchFrom) {
+      const firstAllowed = findAllowedPoint(pointEntries, allowed, searchFrom, to);
+      if (firstAllowed === to) return;
+      const lowerBound = getDistance(centers.at(node)) - radii.at(node) / RADIUS_SCALE;
+      queue.push({ node, from, to, firstAllowed }, lowerBound);
     }
 
-    function openBall({ ball, from, to, first }) {
+    function expandNode({ node, from, to, firstAllowed }) {
       if (to - from > LEAF_SIZE) {
         const middle = (from + to) >> 1;
-        offerBall(2 * ball, from, middle, first);
-        offerBall(2 * ball + 1, middle, to, Math.max(first, middle));
+        enqueueNode(2 * node, from, middle, firstAllowed);
+        enqueueNode(2 * node + 1, middle, to, Math.max(firstAllowed, middle));
         return;
       }
-      for (let point = first; point < to; point++) {
-        const index = owners.at(point);
-        if (allowed[index] !== 0) queue.push(index, distanceTo(colors.at(point)) + index * 1e-12);
+      for (let point = firstAllowed; point < to; point++) {
+        const index = pointEntries.charCodeAt(point) - DIGIT_OFFSET;
+        if (hasBit(allowed, index)) enqueueEntry(index, pointColors.at(point));
       }
     }
 
-    offerBall(1, 0, owners.length, 0);
-    return (count) => {
-      const taken = [];
-      while (taken.length < count && queue.length > 0) {
-        const id = queue.pop();
-        if (id < 0) openBall(balls[-id - 1]);
-        else if (!ranked.has(id)) {
-          ranked.add(id);
-          taken.push(id);
-        }
+    if (countBits(allowed) > MAX_SCANNED_ENTRIES) {
+      enqueueNode(1, 0, pointEntries.length, 0);
+    } else {
+      for (const index of listBits(allowed)) {
+        for (const rgb of entries.getRgbValues(index)) enqueueEntry(index, rgb);
       }
-      return taken;
-    };
+    }
+
+    const yielded = new Set();
+    while (queue.length > 0) {
+      const item = queue.pop();
+      if (typeof item === 'object') {
+        expandNode(item);
+      } else if (!yielded.has(item)) {
+        yielded.add(item);
+        yield item;
+      }
+    }
   };
 }

@@ -1,75 +1,43 @@
-// Readers for the asset's columns. A column stays one string, which JSON.parse only has to copy,
-// and a value is decoded when it is asked for.
-import { BASE, ZERO } from './format.js';
+// Readers for the asset's columns. A column is one string, which JSON.parse only has to copy.
+// Values are decoded on access.
+import { DIGIT_BASE, DIGIT_OFFSET } from './format.js';
 
-const BLOCK = 128;
-
-export function numberColumn({ width, digits }) {
-  const length = digits.length / width;
-  const [base, zero] = [BASE, ZERO];
-
-  function at(row) {
-    let value = 0;
-    for (let place = row * width, end = place + width; place < end; place++) {
-      value = value * base + digits.charCodeAt(place) - zero;
-    }
-    return value;
-  }
-
-  let values = null;
-  const isDecoded = new Uint8Array(Math.ceil(length / BLOCK));
-
-  /** The column as a typed array, for hot loops. Only rows `from` to `to` are sure to be set. */
-  function decoded(from, to) {
-    values ??= new Int32Array(length);
-    for (let block = Math.floor(from / BLOCK); block * BLOCK < to; block++) {
-      if (isDecoded[block]) continue;
-      isDecoded[block] = 1;
-      const end = Math.min(length, (block + 1) * BLOCK);
-      for (let row = block * BLOCK; row < end; row++) values[row] = at(row);
-    }
-    return values;
-  }
-
-  return { length, at, decoded };
+/** Unsigned integers of `width` digits each; `width` is 1 or 2. */
+export function openNumberColumn({ width, digits }) {
+  const readDigit = (position) => digits.charCodeAt(position) - DIGIT_OFFSET;
+  const readPair = (row) => readDigit(2 * row) * DIGIT_BASE + readDigit(2 * row + 1);
+  return { length: digits.length / width, at: width === 1 ? readDigit : readPair };
 }
 
-export function listColumn(column) {
-  const starts = numberColumn(column.starts);
-  const items = numberColumn(column.items);
+/** A list of integers for each row. */
+export function openListColumn(column) {
+  const offsets = openNumberColumn(column.offsets);
+  const items = openNumberColumn(column.items);
 
-  function map(row, convert) {
+  function mapRow(row, convertItem) {
     const list = [];
-    for (let item = starts.at(row), end = starts.at(row + 1); item < end; item++) {
-      list.push(convert(items.at(item)));
+    for (let position = offsets.at(row), end = offsets.at(row + 1); position < end; position++) {
+      list.push(convertItem(items.at(position)));
     }
     return list;
   }
 
-  /** Where the items of rows `first` up to `last` lie. */
-  const span = (first, last = first + 1) => ({
-    items,
-    from: starts.at(first),
-    to: starts.at(last)
-  });
-
-  return { map, span };
+  return { mapRow };
 }
 
-export function textColumn(column) {
-  const starts = numberColumn(column.starts);
-  const { text } = column;
+export function openTextColumn(column) {
+  const offsets = openNumberColumn(column.offsets);
   return {
-    length: starts.length - 1,
-    at: (row) => text.slice(starts.at(row), starts.at(row + 1))
+    length: offsets.length - 1,
+    at: (row) => column.text.slice(offsets.at(row), offsets.at(row + 1))
   };
 }
 
-/** The first row from `low` up to `high` whose key is not below `wanted`. Keys must ascend. */
-export function firstRowFrom(wanted, keyAt, low, high) {
+/** The first row in [low, high) whose key is at least `key`, or `high`. Keys must ascend. */
+export function findLowerBound(key, getKey, low, high) {
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (keyAt(middle) < wanted) low = middle + 1;
+    if (getKey(middle) < key) low = middle + 1;
     else high = middle;
   }
   return low;

@@ -1,19 +1,23 @@
-// What the packer and the reader of the library asset agree on. docs/search.md has the layout.
+// Constants shared by the packer and the reader of the library asset. See docs/search.md.
 import { INDUSTRIES, MOODS, STYLES } from '../../constants/tags.js';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
-// Numbers are fixed-width digits in the ASCII characters from "#" to "~".
-export const ZERO = 35;
-export const BASE = 92;
+// One digit is one UTF-16 code unit, from "#" up to the first surrogate.
+export const DIGIT_OFFSET = 0x23;
+export const DIGIT_BASE = 0xd800 - DIGIT_OFFSET;
 
-// A hit is an entry's index followed by these bits, which say how well it fits the word or tag.
-export const FIT_BITS = 10;
-export const MAX_FIT = 2 ** FIT_BITS - 1;
+// A posting's fit is quantized to the digits that are ASCII, which engines store in one byte.
+export const MAX_FIT = 0x7e - DIGIT_OFFSET;
 
-// A ball of the color tree is split in half until it holds this many colors or fewer.
+// A node of the color tree is split until it has at most LEAF_SIZE points. Its radius is stored in
+// units of 1 / RADIUS_SCALE ΔE2000.
 export const LEAF_SIZE = 8;
-export const RADIUS_STEPS = 32;
+export const RADIUS_SCALE = 32;
+
+// The browse order starts with FRONT_PAGE_COUNT pages of equal quality, one for each day of a cycle.
+export const FRONT_PAGE_COUNT = 21;
+export const FRONT_PAGE_SIZE = 14;
 
 export const TAGS = { moods: MOODS, styles: STYLES, industries: INDUSTRIES };
 export const TAG_KINDS = Object.keys(TAGS);

@@ -1,60 +1,64 @@
-import { TAG_KINDS } from './format.js';
-import { matchAll, scoresOfRange } from './matching.js';
-import { readHex, readText } from './query.js';
-import { alongColumn, byScore, chain } from './rankings.js';
+import { countBits, createRangeBitset, getDifference, listBits } from './bitset.js';
+import { FRONT_PAGE_COUNT, FRONT_PAGE_SIZE, TAG_KINDS } from './format.js';
+import { matchClauses } from './postings.js';
+import { parseText, readHex } from './query.js';
+import { rankByFit } from './rankByFit.js';
+import { concatRankings, rankByColumn } from './rankings.js';
 import { findRelated } from './related.js';
 import { matchHexWord, matchText } from './text.js';
 
 /** With fewer matches than this, related entries are suggested. */
-const FEW_MATCHES = 5;
+const RELATED_THRESHOLD = 5;
 
-// Each shuffle of the browse page starts this many rows further on, among its best entries.
-const BROWSE_STEP = 24;
-const BROWSE_STARTS = 14;
-
-function applyFilters({ entries, vocabulary }, query) {
-  const range = entries.rangeOf(query);
-  const inRange = scoresOfRange(entries.size, range);
-  const clauses = TAG_KINDS.filter((kind) => query[kind]?.length > 0).map((kind) =>
-    vocabulary.sourcesOfTags(kind, query[kind])
+/** The entries that pass the query's kind, color count and tags. */
+function filterEntries({ entries, vocabulary }, query) {
+  const range = entries.getRange(query);
+  const tagClauses = TAG_KINDS.filter((kind) => query[kind]?.length > 0).map((kind) =>
+    vocabulary.getTagClause(kind, query[kind])
   );
-  if (clauses.length === 0) return { range, scores: inRange, total: range.to - range.from };
-  const set = matchAll(inRange, clauses);
-  return { ...set, total: set.found.length };
+  const allowed = matchClauses(createRangeBitset(entries.size, range), tagClauses);
+  return { range, tagClauses, allowed };
 }
 
-function rank(index, query, text, fieldHex) {
-  const filtered = applyFilters(index, query);
-  const { total, scores, range } = filtered;
+function planHexWord(index, text, allowed) {
+  const { matched, ranking } = matchHexWord(index, text, allowed);
+  const nearest = index.rankByDistance(text.hex, getDifference(allowed, matched));
+  return {
+    total: countBits(allowed),
+    namedCount: countBits(matched),
+    ranking: concatRankings(ranking, nearest)
+  };
+}
+
+function planWords(index, text, hex, allowed) {
+  const { matched, ranking } = matchText(index, text, allowed);
+  const total = countBits(matched);
+  return {
+    total,
+    ranking: hex ? index.rankByDistance(hex, matched) : ranking,
+    ...(total < RELATED_THRESHOLD && findRelated(index, text, allowed, listBits(matched)))
+  };
+}
+
+function planRanking(index, query, text, fieldHex) {
+  const { range, tagClauses, allowed } = filterEntries(index, query);
   const hex = fieldHex ?? text.hex;
+  if (text.isAmbiguous && !fieldHex) return planHexWord(index, text, allowed);
+  if (text.terms.length > 0) return planWords(index, text, hex, allowed);
 
-  if (text.isAmbiguous && !fieldHex) {
-    const named = matchHexWord(index, text, scores);
-    const others = scores.slice();
-    for (const entry of named.found) others[entry] = 0;
-    const take = chain(byScore(named), index.byDistance(hex, others));
-    return { total, take, namedCount: named.found.length };
-  }
+  const total = countBits(allowed);
+  if (hex) return { total, ranking: index.rankByDistance(hex, allowed) };
+  if (!text.isBlank) return { total: 0, ranking: [].values() };
+  if (tagClauses.length > 0) return { total, ranking: rankByFit(tagClauses, allowed) };
 
-  if (text.terms.length > 0) {
-    const set = matchText(index, text, scores);
-    return {
-      total: set.found.length,
-      take: hex ? index.byDistance(hex, set.scores) : byScore(set),
-      ...(set.found.length < FEW_MATCHES && findRelated(index, text, scores, set.found))
-    };
-  }
-
-  if (hex) return { total, take: index.byDistance(hex, scores) };
-  if (!text.isBlank) return { total: 0, take: chain() };
-  if (!range) return { total, take: byScore(filtered) };
-  const start = ((query.shuffle ?? 0) % BROWSE_STARTS) * BROWSE_STEP;
-  return { total, take: alongColumn(index.browse, range, start), isBrowsing: true };
+  const startRow = (Math.abs(query.day ?? 0) % FRONT_PAGE_COUNT) * FRONT_PAGE_SIZE;
+  const ranking = rankByColumn(index.browseOrder, range, startRow);
+  return { total, ranking, isBrowsing: !query.colorCount };
 }
 
-/** Answers a query with a ranking of entry indexes, and what is known about it. */
-export function plan(index, query) {
-  const text = readText(query.text ?? '');
+/** Resolves a query to a lazy `ranking` of entry indexes, its `total`, and metadata for the UI. */
+export function planQuery(index, query) {
+  const text = parseText(query.text ?? '');
   const fieldHex = readHex(query.hex ?? '');
   return {
     hex: fieldHex ?? text.hex,
@@ -63,6 +67,6 @@ export function plan(index, query) {
     namedCount: 0,
     related: [],
     correction: null,
-    ...rank(index, query, text, fieldHex)
+    ...planRanking(index, query, text, fieldHex)
   };
 }

@@ -1,86 +1,89 @@
 import { hexToLch } from '../color/perceptual.js';
-import { matchMost } from './matching.js';
-import { byScore } from './rankings.js';
-import { likelyWords } from './spelling.js';
+import { clearBit, getIntersection, hasBit } from './bitset.js';
+import { countPostings } from './postings.js';
+import { createTerms } from './query.js';
+import { concatRankings, interleaveRankings, rankByOverlap, takeNext } from './rankings.js';
 import { matchText } from './text.js';
 
-const SPELLING_RESULTS = 24;
-const SYNONYM_RESULTS = 14;
-const NEAREST_HUES = 10;
-const LOOSER_RESULTS = 24;
+const CORRECTED_RESULT_COUNT = 24;
+const SYNONYM_RESULT_COUNT = 14;
+const NEAREST_HUE_COUNT = 10;
+const PARTIAL_RESULT_COUNT = 24;
 
 // Limits on the work for one query.
-const SEEDS = 4;
-const CORRECTED_WORDS = 3;
+const MAX_SEEDS = 4;
+const MAX_SYNONYMS = 10;
+const MAX_CORRECTED_TERMS = 3;
 
-/** The query with its likely misspellings put right, or null. */
-function respell(vocabulary, { words, terms }) {
-  if (terms.length > CORRECTED_WORDS) return null;
-  const fixes = new Map(terms.map((term) => [term.word, likelyWords(vocabulary, term)]));
-  if (![...fixes.values()].some(Boolean)) return null;
-  return {
-    words: words.flatMap((word) => fixes.get(word) ?? word),
-    terms: terms.flatMap((term) => fixes.get(term.word)?.map((word) => ({ word })) ?? term)
-  };
+/** `text` with its likely misspellings corrected, or null if it has none. */
+function correctText({ correctTerm }, { words, terms }) {
+  if (terms.length > MAX_CORRECTED_TERMS) return null;
+  const corrections = new Map(terms.map((term) => [term.word, correctTerm(term)]));
+  if (![...corrections.values()].some(Boolean)) return null;
+  const correctedWords = words.flatMap((word) => corrections.get(word) ?? word);
+  return { words: correctedWords, terms: createTerms(correctedWords) };
 }
 
-const synonymsOf = (vocabulary, seeds) =>
-  [...new Set(seeds.flatMap((seed) => seed.synonyms))].map((word) =>
-    vocabulary.sourcesOfWord(word).filter((source) => !source.isDirect)
-  );
+/** Ranks by the seeds' rarest synonyms, which are the most specific. */
+function rankBySharedSynonyms({ vocabulary }, seeds, allowed) {
+  const clauses = [...new Set(seeds.flatMap((seed) => seed.synonyms))]
+    .map((word) => vocabulary.getWordClause(word).filter(({ field }) => field === 'synonym'))
+    .sort((a, b) => countPostings(a) - countPostings(b));
+  return rankByOverlap(clauses.slice(0, MAX_SYNONYMS), allowed);
+}
 
-const mostColorful = (hexes) => hexes.reduce((a, b) => (hexToLch(b).c > hexToLch(a).c ? b : a));
+const getMostChromatic = (hexes) => hexes.reduce((a, b) => (hexToLch(b).c > hexToLch(a).c ? b : a));
+
+/** The colors nearest to each seed in turn. Palettes follow, for filters that allow no colors. */
+function rankByHue({ rankByDistance, bitsetsByKind }, seeds, allowed) {
+  const hexes = seeds.map((seed) => getMostChromatic(seed.hexes));
+  const rankings = [bitsetsByKind.color, bitsetsByKind.palette].map((ofKind) => {
+    const candidates = getIntersection(allowed, ofKind);
+    return interleaveRankings(hexes.map((hex) => rankByDistance(hex, candidates)));
+  });
+  return concatRankings(...rankings);
+}
 
 /**
- * What to suggest after few matches: `{ related, correction }`. The suggestions pass the filters
- * and repeat no match.
+ * Suggestions for a text with few `matches`: `{ related, correction }`. The suggested indexes are
+ * in the bitset `filtered`, distinct, and not among `matches`.
  */
 export function findRelated(index, text, filtered, matches) {
-  const { entries, vocabulary, byDistance, everything } = index;
+  const { entries, vocabulary, bitsetsByKind } = index;
   const allowed = filtered.slice();
-  for (const match of matches) allowed[match] = 0;
+  for (const match of matches) clearBit(allowed, match);
   const related = [];
-  function suggest(indexes) {
-    const fresh = indexes.filter((entry) => allowed[entry] !== 0);
-    for (const entry of fresh) allowed[entry] = 0;
-    related.push(...fresh);
-    return fresh.length;
-  }
 
-  function suggestNearestHues(seeds) {
-    // A hue is a single color, unless the filters let none through.
-    const colors = allowed.slice().fill(0, entries.rangeOf({ kind: 'palette' }).from);
-    let wanted = NEAREST_HUES;
-    for (const among of [colors, allowed]) {
-      const turns = seeds.map((seed) => byDistance(mostColorful(seed.hexes), among));
-      while (wanted > 0 && turns.length > 0) {
-        const take = turns.shift();
-        const nearest = take(1);
-        if (nearest.length === 0) break;
-        wanted -= suggest(nearest);
-        turns.push(take);
-      }
-      if (wanted === 0) return;
+  function addSuggestions(ranking, count) {
+    const targetLength = related.length + count;
+    for (const entry of ranking) {
+      if (!hasBit(allowed, entry)) continue;
+      clearBit(allowed, entry);
+      if (related.push(entry) === targetLength) return;
     }
   }
 
-  const respelled = respell(vocabulary, text);
-  if (respelled) suggest(byScore(matchText(index, respelled, allowed))(SPELLING_RESULTS));
-  const correction = related.length > 0 ? respelled.words.join(' ') : null;
+  const corrected = correctText(index, text);
+  if (corrected) {
+    addSuggestions(matchText(index, corrected, allowed).ranking, CORRECTED_RESULT_COUNT);
+  }
+  const correction = related.length > 0 ? corrected.words.join(' ') : null;
   if (correction && matches.length === 0) return { related, correction };
 
-  // When the filters leave nothing, what the words find without them still shows what is meant.
-  const seeds = Array.from(
-    matches.length > 0 ? matches : byScore(matchText(index, text, everything()))(SEEDS),
-    (seed) => entries.entryAt(seed)
-  );
-  suggest(byScore(matchMost(allowed, synonymsOf(vocabulary, seeds)))(SYNONYM_RESULTS));
-  suggestNearestHues(seeds);
+  // If the filters exclude every match, the unfiltered matches still indicate the intent.
+  const seedIndexes =
+    matches.length > 0
+      ? matches
+      : takeNext(matchText(index, text, bitsetsByKind.all).ranking, MAX_SEEDS);
 
-  // No entry has all of the words, so offer those with the most.
-  if (seeds.length === 0) {
-    const some = (respelled ?? text).terms.map(vocabulary.sourcesOfTerm);
-    suggest(byScore(matchMost(allowed, some))(LOOSER_RESULTS));
+  if (seedIndexes.length > 0) {
+    const seeds = seedIndexes.map(entries.getEntry);
+    addSuggestions(rankBySharedSynonyms(index, seeds, allowed), SYNONYM_RESULT_COUNT);
+    addSuggestions(rankByHue(index, seeds, allowed), NEAREST_HUE_COUNT);
+  } else {
+    // No entry has every term, so suggest those with the most.
+    const clauses = (corrected ?? text).terms.map(vocabulary.getTermClause);
+    addSuggestions(rankByOverlap(clauses, allowed), PARTIAL_RESULT_COUNT);
   }
   return { related, correction };
 }

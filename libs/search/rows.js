@@ -1,44 +1,47 @@
-// Lays a search result out as the rows of Explore's list.
+// Converts a search result to the rows of Explore's list.
 import { TAG_KINDS } from './format.js';
 
-const SHELVES = ['ideas', ...TAG_KINDS];
-const ROWS_BETWEEN_SHELVES = 3;
+const SUGGESTION_CATEGORIES = ['ideas', ...TAG_KINDS];
+const SUGGESTION_INTERVAL = 3;
 
-function tileRows(entries, columns, section) {
+function createTileRows(entries, columnCount, section) {
   const rows = [];
-  for (let at = 0; at < entries.length; at += columns) {
-    rows.push({ type: 'tiles', section, entries: entries.slice(at, at + columns) });
+  for (let start = 0; start < entries.length; start += columnCount) {
+    const rowEntries = entries.slice(start, start + columnCount);
+    rows.push({ type: 'tiles', section, columnCount, entries: rowEntries });
   }
   return rows;
 }
 
-const headed = (section, entries, columns) =>
-  entries.length > 0 ? [{ type: 'heading', section }, ...tileRows(entries, columns, section)] : [];
-
-/** One palette shown large, then tiles, with shelves of things to search for among the first. */
-function browseRows(entries, columns) {
+/** A featured palette, then tiles, with a row of suggested searches at intervals. */
+function createBrowseRows(entries, columnCount) {
   const featured = entries[0]?.kind === 'palette' ? [{ type: 'featured', entry: entries[0] }] : [];
-  const tiles = tileRows(entries.slice(featured.length), columns, 'matches');
+  const tileRows = createTileRows(entries.slice(featured.length), columnCount, 'matches');
   return featured.concat(
-    tiles.flatMap((row, at) => {
-      const shelf = SHELVES[at / ROWS_BETWEEN_SHELVES];
-      return shelf ? [row, { type: 'shelf', shelf }] : row;
+    tileRows.flatMap((row, index) => {
+      const category = SUGGESTION_CATEGORIES[index / SUGGESTION_INTERVAL];
+      return category ? [row, { type: 'suggestions', category }] : row;
     })
   );
 }
 
-function matchRows({ isBrowsing, namedCount }, entries, columns) {
-  if (isBrowsing) return browseRows(entries, columns);
-  if (namedCount === 0) return tileRows(entries, columns, 'matches');
+const prependHeading = (heading, rows) => (rows.length > 0 ? [heading, ...rows] : []);
+
+function createMatchRows({ isBrowsing, namedCount, hex }, entries, columnCount) {
+  if (isBrowsing) return createBrowseRows(entries, columnCount);
+  if (namedCount === 0) return createTileRows(entries, columnCount, 'matches');
+  const nearestRows = createTileRows(entries.slice(namedCount), columnCount, 'nearest');
   return [
-    ...tileRows(entries.slice(0, namedCount), columns, 'matches'),
-    ...headed('nearest', entries.slice(namedCount), columns)
+    ...createTileRows(entries.slice(0, namedCount), columnCount, 'matches'),
+    ...prependHeading({ type: 'nearestHeading', hex }, nearestRows)
   ];
 }
 
-/** `entries` are the matches read so far. While there are more, the last row says so. */
-export function rowsOf(result, entries, columns) {
-  const rows = result.total === 0 ? [{ type: 'empty' }] : matchRows(result, entries, columns);
-  if (entries.length < result.total) return [...rows, { type: 'more', shown: entries.length }];
-  return [...rows, ...headed('related', result.related, columns)];
+/** `entries` are the matches loaded so far. While there are more, the last row is "loading". */
+export function createRows(result, entries, columnCount) {
+  const { total, related, correction } = result;
+  const rows = createMatchRows(result, entries, columnCount);
+  if (entries.length < total) return [...rows, { type: 'loading', loadedCount: entries.length }];
+  const relatedRows = createTileRows(related, columnCount, 'related');
+  return [...rows, ...prependHeading({ type: 'relatedHeading', correction }, relatedRows)];
 }

@@ -1,86 +1,113 @@
-import { hitCount } from './vocabulary.js';
+import { openNumberColumn } from './columns.js';
+import { countPostings } from './postings.js';
+import { isStopWord } from './query.js';
 
-const SHORTEST_TO_CORRECT = 3;
-const LONG_WORD = 6;
-const SHORTEST_PART = 3;
-// A word that the library has is still a likely slip if its neighbor is this much more common.
-const MORE_COMMON = 5;
+const MIN_WORD_LENGTH = 3;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
+// An indexed word is still corrected if it has fewer postings than this, and its replacement has
+// this many times more.
+const FREQUENCY_FACTOR = 5;
+// The first letter is seldom mistyped.
+const OTHER_INITIAL_WEIGHT = 0.1;
+
 const LENGTH_BITS = 5;
-const LONGEST = 2 ** LENGTH_BITS - 1;
+const LENGTH_MASK = 2 ** LENGTH_BITS - 1;
+const LETTER_BITS = 26;
 
-/** A word's length and the letters that it has, in 30 bits: enough to rule out most neighbors. */
-export function shapeOf(word) {
+/** A word's letter set and length in 31 bits. It rejects most candidates without a comparison. */
+export function getSignature(word) {
   let letters = 0;
-  for (let at = 0; at < word.length; at++) letters |= 1 << (word.charCodeAt(at) % 25);
-  return (letters << LENGTH_BITS) | Math.min(word.length, LONGEST);
+  for (const letter of word) letters |= 1 << (letter.charCodeAt(0) % LETTER_BITS);
+  return (letters << LENGTH_BITS) | Math.min(word.length, LENGTH_MASK);
 }
 
-/** Whether at most `edits` insertions, deletions, changes or swaps turn `a` into `b`. */
-function isWithin(edits, a, b, i = 0, j = 0) {
+/** Whether at most `maxEdits` insertions, deletions, substitutions or swaps turn `a` into `b`. */
+function isWithinEdits(maxEdits, a, b, i = 0, j = 0) {
   while (i < a.length && a[i] === b[j]) {
     i++;
     j++;
   }
-  if (i === a.length || j === b.length) return a.length - i + b.length - j <= edits;
-  if (edits === 0) return false;
+  if (i === a.length || j === b.length) return a.length - i + b.length - j <= maxEdits;
+  if (maxEdits === 0) return false;
   return (
-    isWithin(edits - 1, a, b, i + 1, j + 1) ||
-    isWithin(edits - 1, a, b, i + 1, j) ||
-    isWithin(edits - 1, a, b, i, j + 1) ||
-    (a[i] === b[j + 1] && a[i + 1] === b[j] && isWithin(edits - 1, a, b, i + 2, j + 2))
+    isWithinEdits(maxEdits - 1, a, b, i + 1, j + 1) ||
+    isWithinEdits(maxEdits - 1, a, b, i + 1, j) ||
+    isWithinEdits(maxEdits - 1, a, b, i, j + 1) ||
+    (a[i] === b[j + 1] && a[i + 1] === b[j] && isWithinEdits(maxEdits - 1, a, b, i + 2, j + 2))
   );
 }
 
-function neighborsOf(vocabulary, word, edits) {
-  const shapes = vocabulary.shapes();
-  const letters = shapeOf(word) & ~LONGEST;
-  const [shortest, longest] = [word.length - edits, word.length + edits];
-  const neighbors = [];
-  for (let row = 0, end = shapes.length; row < end; row++) {
-    const shape = shapes[row];
-    // An edit loses at most one letter and gains at most one; `x & (x - 1)` forgives one.
-    let lost = letters & ~shape;
-    lost &= lost - 1;
-    if (edits === 1 ? lost : lost & (lost - 1)) continue;
-    const length = shape & LONGEST;
-    let gained = (shape - length) & ~letters;
-    gained &= gained - 1;
-    if (edits === 1 ? gained : gained & (gained - 1)) continue;
-    if (length < shortest || length > longest) continue;
-    const other = vocabulary.wordAt(row);
-    if (other !== word && isWithin(edits, word, other)) neighbors.push([other]);
+/** The rows of `signatures` that may be within `maxEdits` (1 or 2) of `word`. */
+function findCandidateRows(signatures, word, maxEdits) {
+  const letters = getSignature(word) & ~LENGTH_MASK;
+  const rows = [];
+  for (let row = 0, end = signatures.length; row < end; row++) {
+    const signature = signatures[row];
+    // An edit removes at most one letter and adds at most one; `x & (x - 1)` clears one bit.
+    let removed = letters & ~signature;
+    removed &= removed - 1;
+    if (maxEdits === 1 ? removed : removed & (removed - 1)) continue;
+    const length = signature & LENGTH_MASK;
+    let added = (signature - length) & ~letters;
+    added &= added - 1;
+    if (maxEdits === 1 ? added : added & (added - 1)) continue;
+    if (Math.abs(length - word.length) <= maxEdits) rows.push(row);
   }
-  return neighbors;
+  return rows;
 }
 
-/** The ways to read a word as two that were run together. */
-function splitsOf(word) {
+/** Every division of `word` into two words. */
+function listSplits(word) {
   const splits = [];
-  for (let at = SHORTEST_PART; at <= word.length - SHORTEST_PART; at++) {
-    splits.push([word.slice(0, at), word.slice(at)]);
+  for (let index = MIN_WORD_LENGTH; index <= word.length - MIN_WORD_LENGTH; index++) {
+    splits.push([word.slice(0, index), word.slice(index)]);
   }
   return splits;
 }
 
-/** The word, or two, that a term is a likely misspelling of; null if there is none. */
-export function likelyWords(vocabulary, term) {
-  const { word } = term;
-  if (word.length < SHORTEST_TO_CORRECT || word.length > LONGEST || /\d/.test(word)) return null;
-  const ownCount = hitCount(vocabulary.sourcesOfTerm(term));
-  if (ownCount >= MORE_COMMON) return null;
+const isCorrectable = (word) =>
+  word.length >= MIN_WORD_LENGTH &&
+  word.length <= LENGTH_MASK &&
+  !/\d/.test(word) &&
+  !isStopWord(word);
 
-  function commonest(readings) {
-    let [best, bestCount] = [null, ownCount * MORE_COMMON];
-    for (const words of readings) {
-      const count = Math.min(...words.map((part) => hitCount(vocabulary.sourcesOfWord(part))));
-      // People seldom get the first letter wrong.
-      const weighed = words[0][0] === word[0] ? count : count / 10;
-      if (weighed > bestCount) [best, bestCount] = [words, weighed];
+/** Returns `correctTerm(term)`: the one or two words that it likely misspells, or null. */
+export function createSpellChecker(data, vocabulary) {
+  let signatures;
+
+  function findNeighbors(word, maxEdits) {
+    if (!signatures) {
+      const column = openNumberColumn(data.wordSignatures);
+      signatures = new Int32Array(column.length).map((_, row) => column.at(row));
+    }
+    return findCandidateRows(signatures, word, maxEdits)
+      .map(vocabulary.getWord)
+      .filter((other) => other !== word && isWithinEdits(maxEdits, word, other))
+      .map((other) => [other]);
+  }
+
+  function selectMostFrequent(replacements, word, minFrequency) {
+    let [best, bestFrequency] = [null, minFrequency];
+    for (const words of replacements) {
+      const counts = words.map((part) => countPostings(vocabulary.getWordClause(part)));
+      const frequency = Math.min(...counts) * (words[0][0] === word[0] ? 1 : OTHER_INITIAL_WEIGHT);
+      if (frequency > bestFrequency) [best, bestFrequency] = [words, frequency];
     }
     return best;
   }
 
-  const nearest = commonest(neighborsOf(vocabulary, word, 1));
-  if (nearest || word.length < LONG_WORD) return nearest;
-  return commonest([...(ownCount > 0 ? [] : neighborsOf(vocabulary, word, 2)), ...splitsOf(word)]);
+  return function correctTerm(term) {
+    const { word } = term;
+    if (!isCorrectable(word)) return null;
+    const frequency =
+      countPostings(vocabulary.getTermClause(term)) +
+      countPostings(vocabulary.getCompletionClause(term));
+    if (frequency >= FREQUENCY_FACTOR) return null;
+
+    const minFrequency = frequency * FREQUENCY_FACTOR;
+    const nearest = selectMostFrequent(findNeighbors(word, 1), word, minFrequency);
+    if (nearest || word.length < MIN_LENGTH_FOR_TWO_EDITS) return nearest;
+    const distant = frequency === 0 ? findNeighbors(word, 2) : [];
+    return selectMostFrequent([...distant, ...listSplits(word)], word, minFrequency);
+  };
 }

@@ -1,71 +1,54 @@
-import { firstRowFrom, listColumn, numberColumn } from './columns.js';
+import { findLowerBound } from './columns.js';
 import { MAX_FIT } from './format.js';
-import { beginningsOf, otherNumbers } from './words.js';
+import { openPostings } from './postings.js';
+import { getInflections, getPrefixVariants } from './words.js';
 
-// Added to a hit's fit, so that "tea" lists teas before teals, and "roses" still leads with the
-// best of "rose".
-const WHOLE_WORD = MAX_FIT;
-const OTHER_NUMBER = Math.round(MAX_FIT * 0.9);
+// Ranks the typed form slightly above its variants: "roses" still leads with the best of "rose".
+const TYPED_FORM_BONUS = Math.round(MAX_FIT / 10);
 
-const justAfter = (word) => `${word} `;
-
-/**
- * The indexed words and tags, and where their hits lie. A source is a span of hits with the
- * `bonus` that they earn; `isDirect` says that a typed word hit a name or a tag.
- */
+/** The indexed words and tags. Each `get…Clause` returns a clause as defined in postings.js. */
 export function openVocabulary(data) {
   const words = data.words.split('\n');
-  const wordAt = (row) => words[row];
-  const shapes = numberColumn(data.wordShapes);
-  const [nameHits, synonymHits, tagHits] = [data.nameHits, data.synonymHits, data.tagHits].map(
-    listColumn
-  );
-  const { tags } = data;
-  const rowFrom = (word) => firstRowFrom(word, wordAt, 0, words.length);
+  const getWord = (row) => words[row];
+  const namePostings = openPostings(data.namePostings, 'name');
+  const synonymPostings = openPostings(data.synonymPostings, 'synonym');
+  const tagPostings = openPostings(data.tagPostings, 'tag');
+  const tags = data.tags.map((tag, row) => ({ ...tag, row }));
+  const findRow = (word) => findLowerBound(word, getWord, 0, words.length);
 
-  function tagSources(isWanted, traits) {
-    const sources = [];
-    tags.forEach((tag, row) => {
-      if (isWanted(tag)) sources.push({ ...tagHits.span(row), ...traits });
-    });
-    return sources;
-  }
-
-  /** The sources of the words from `first` up to, and without, `last`. */
-  function sourcesBetween(first, last, bonus) {
-    const from = rowFrom(first);
-    if (from === words.length || words[from] >= last) return [];
-    const to = rowFrom(last);
+  /** The words and tags in the lexicographic range [first, last]. */
+  function getRangeClause(first, last, bonus) {
+    const firstRow = findRow(first);
+    const isEmpty = firstRow === words.length || words[firstRow] > last;
+    if (isEmpty) return [];
+    const endRow = findRow(`${last}\0`);
     return [
-      { ...nameHits.span(from, to), bonus, isDirect: true, isName: true },
-      ...tagSources(({ id }) => id >= first && id < last, { bonus, isDirect: true }),
-      { ...synonymHits.span(from, to), bonus, isDirect: false }
+      namePostings.getSpan(firstRow, endRow, bonus),
+      ...tags
+        .filter(({ id }) => id >= first && id <= last)
+        .map(({ row }) => tagPostings.getSpan(row, row + 1, bonus)),
+      synonymPostings.getSpan(firstRow, endRow, bonus)
     ];
   }
 
-  const sourcesOfWord = (word, bonus = WHOLE_WORD) => sourcesBetween(word, justAfter(word), bonus);
+  const getWordClause = (word, bonus = 0) => getRangeClause(word, word, bonus);
 
-  // The word itself is left out of its completions, so that its hits are not read twice.
-  const completionsOf = (word) =>
-    beginningsOf(word).flatMap((start) =>
-      sourcesBetween(start === word ? justAfter(word) : start, `${start}\uffff`, 0)
-    );
-
-  const sourcesOfTerm = ({ word, mayBeUnfinished }) => [
-    ...sourcesOfWord(word),
-    ...otherNumbers(word).flatMap((form) => sourcesOfWord(form, OTHER_NUMBER)),
-    ...(mayBeUnfinished ? completionsOf(word) : [])
+  /** A query term as a whole word, in its singular or plural, or as part of a compound. */
+  const getTermClause = ({ word, compounds }) => [
+    ...getWordClause(word, TYPED_FORM_BONUS),
+    ...[...getInflections(word), ...compounds].flatMap((variant) => getWordClause(variant))
   ];
 
-  return {
-    size: words.length,
-    wordAt,
-    shapes: () => shapes.decoded(0, shapes.length),
-    sourcesOfTerm,
-    sourcesOfWord,
-    sourcesOfTags: (kind, ids) =>
-      tagSources((tag) => tag.kind === kind && ids.includes(tag.id), { bonus: 0 })
-  };
-}
+  /** The longer words that a term is the prefix of, if it may be unfinished. */
+  const getCompletionClause = ({ word, isPrefix }) =>
+    (isPrefix ? getPrefixVariants(word) : []).flatMap((prefix) =>
+      getRangeClause(prefix === word ? `${word}\0` : prefix, `${prefix}\uffff`)
+    );
 
-export const hitCount = (sources) => sources.reduce((sum, { from, to }) => sum + to - from, 0);
+  const getTagClause = (kind, ids) =>
+    tags
+      .filter((tag) => tag.kind === kind && ids.includes(tag.id))
+      .map(({ row }) => tagPostings.getSpan(row, row + 1));
+
+  return { getWord, getWordClause, getTermClause, getCompletionClause, getTagClause };
+}

@@ -14,8 +14,8 @@ const FILLERS = new Set(
   'a an and for in of or the to with color colors palette palettes scheme schemes'.split(' ')
 );
 
-// An ending, and what it becomes in the word's other number.
-const NUMBER_ENDINGS = [
+// Suffix replacements between singular and plural.
+const INFLECTIONS = [
   [/([^sui])s$/, '$1'],
   [/(s|x|z|o|ch|sh)es$/, '$1'],
   [/ies$/, 'y'],
@@ -25,7 +25,7 @@ const NUMBER_ENDINGS = [
   [/y$/, 'ies'],
   [/(l|ea|oa)f$/, '$1ves']
 ];
-const SHORTEST_NOUN = 3;
+const MIN_NOUN_LENGTH = 3;
 
 /** The words of a name or a query, as the index spells them. */
 export const wordsOf = (text) =>
@@ -38,18 +38,18 @@ export const nameKey = (text) => wordsOf(text).join(' ');
 
 export const isFiller = (word) => FILLERS.has(word);
 
-/** Guesses at a word's plural or singular. Wrong guesses are harmless: the index lacks them. */
-export const otherNumbers = (word) =>
-  word.length < SHORTEST_NOUN
+/** Candidate plurals and singulars of `word`. Invalid candidates are not in the index. */
+export const getInflections = (word) =>
+  word.length < MIN_NOUN_LENGTH
     ? []
-    : NUMBER_ENDINGS.map(([ending, other]) => word.replace(ending, other)).filter(
-        (form) => form !== word && form.length >= SHORTEST_NOUN
+    : INFLECTIONS.map(([suffix, replacement]) => word.replace(suffix, replacement)).filter(
+        (form) => form !== word && form.length >= MIN_NOUN_LENGTH
       );
 
-/** How indexed words may begin if they complete this one: "gre" is also on its way to "gray". */
-export const beginningsOf = (unfinished) => [
-  unfinished,
+/** `prefix`, and the indexed spellings of the words that it starts: "gre" also gives "gray". */
+export const getPrefixVariants = (prefix) => [
+  prefix,
   ...Object.keys(SPELLINGS)
-    .filter((word) => word.startsWith(unfinished) && !SPELLINGS[word].startsWith(unfinished))
+    .filter((word) => word.startsWith(prefix) && !SPELLINGS[word].startsWith(prefix))
     .map((word) => SPELLINGS[word])
 ];

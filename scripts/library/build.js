@@ -6,4 +6,5 @@ import { packLibrary, toAssetText } from './pack.js';
 const entries = buildEntries();
 const text = toAssetText(packLibrary(entries));
 writeFileSync(new URL('../../assets/library/library.smaltdb', import.meta.url), text);
-console.log(`Packed ${entries.length} entries into ${(text.length / 1e6).toFixed(1)} MB.`);
+const megabytes = (Buffer.byteLength(text) / 1e6).toFixed(1);
+console.log(`Packed ${entries.length} entries into ${megabytes} MB.`);

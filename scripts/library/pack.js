@@ -1,36 +1,47 @@
 import { MAX_SLOTS } from '../../constants/limits.js';
 import { entryIdFor } from '../../libs/library/entryId.js';
+import { NAME_BUCKET_COUNT, getNameBucket } from '../../libs/search/entries.js';
 import { FORMAT_VERSION, TAG_KINDS } from '../../libs/search/format.js';
-import { shapeOf } from '../../libs/search/spelling.js';
+import { getSignature } from '../../libs/search/spelling.js';
 import { nameKey, wordsOf } from '../../libs/search/words.js';
-import { browseOrder } from './packBrowse.js';
+import { getBrowseOrder } from './packBrowse.js';
 import { packLists, packNumbers, packTexts } from './packColumns.js';
-import { packHits } from './packHits.js';
+import { packPostings } from './packPostings.js';
 import { packTree } from './packTree.js';
 
 // By code unit, as the reader compares; a locale's order would differ between machines.
-const compare = (a, b) => (a > b) - (a < b);
-const distinct = (values) => [...new Set(values)].sort(compare);
+const compareStrings = (a, b) => (a > b) - (a < b);
+const sortDistinct = (values) => [...new Set(values)].sort(compareStrings);
 
-function inStoredOrder(entries) {
+function sortEntries(entries) {
   const sorted = entries
     .map((entry) => ({ ...entry, id: entryIdFor(entry.hexes) }))
-    .sort((a, b) => a.hexes.length - b.hexes.length || compare(a.id, b.id));
-  const twin = sorted.find((entry, at) => entry.id === sorted[at - 1]?.id);
-  if (twin) throw new Error(`"${twin.name}" has the same colors as another entry.`);
+    .sort((a, b) => a.hexes.length - b.hexes.length || compareStrings(a.id, b.id));
+  const duplicate = sorted.find((entry, index) => entry.id === sorted[index - 1]?.id);
+  if (duplicate) throw new Error(`Entry "${duplicate.name}" has a duplicate id ${duplicate.id}.`);
   return sorted;
 }
 
+function createNameBuckets(entries) {
+  const buckets = Array.from({ length: NAME_BUCKET_COUNT }, () => []);
+  entries.forEach(({ name }, index) => buckets[getNameBucket(nameKey(name))].push(index));
+  return buckets;
+}
+
 /** Library entries as the columns that `openLibrary` reads. */
-export function packLibrary(unsorted) {
-  const entries = inStoredOrder(unsorted);
-  const words = distinct(
-    entries.flatMap(({ name, synonyms }) => [...synonyms, ...[name, ...synonyms].flatMap(wordsOf)])
-  );
-  const rowOfWord = new Map(words.map((word, row) => [word, row]));
+export function packLibrary(unsortedEntries) {
+  const entries = sortEntries(unsortedEntries);
   const tags = TAG_KINDS.flatMap((kind) =>
-    distinct(entries.flatMap((entry) => entry[kind])).map((id) => ({ kind, id }))
+    sortDistinct(entries.flatMap((entry) => entry[kind])).map((id) => ({ kind, id }))
   );
+  const words = sortDistinct([
+    ...tags.map(({ id }) => id),
+    ...entries.flatMap(({ name, synonyms }) => [
+      ...synonyms,
+      ...[name, ...synonyms].flatMap(wordsOf)
+    ])
+  ]);
+  const rowByWord = new Map(words.map((word, row) => [word, row]));
   const packTags = (kind) =>
     packLists(
       entries.map((entry) =>
@@ -38,11 +49,10 @@ export function packLibrary(unsorted) {
       )
     );
   const colorLists = entries.map(({ hexes }) => hexes.map((hex) => parseInt(hex.slice(1), 16)));
-  const keys = entries.map(({ name }) => nameKey(name));
 
   return {
     version: FORMAT_VERSION,
-    countStarts: Array.from(
+    countOffsets: Array.from(
       { length: MAX_SLOTS + 1 },
       (_, count) => entries.filter(({ hexes }) => hexes.length <= count).length
     ),
@@ -50,19 +60,14 @@ export function packLibrary(unsorted) {
     names: packTexts(entries.map(({ name }) => name)),
     colors: packLists(colorLists),
     ...Object.fromEntries(TAG_KINDS.map((kind) => [kind, packTags(kind)])),
-    synonyms: packLists(entries.map(({ synonyms }) => synonyms.map((word) => rowOfWord.get(word)))),
-    byName: packNumbers([...entries.keys()].sort((a, b) => compare(keys[a], keys[b]))),
-    browse: packNumbers(browseOrder(entries)),
+    synonyms: packLists(entries.map(({ synonyms }) => synonyms.map((word) => rowByWord.get(word)))),
+    nameBuckets: packLists(createNameBuckets(entries)),
+    browseOrder: packNumbers(getBrowseOrder(entries)),
     words: words.join('\n'),
-    wordShapes: packNumbers(words.map(shapeOf)),
-    ...packHits(entries, words, tags),
+    wordSignatures: packNumbers(words.map(getSignature)),
+    ...packPostings(entries, words, tags),
     ...packTree(colorLists)
   };
 }
 
-/** The asset's text. It is all ASCII, which engines hold in one byte a character. */
-export const toAssetText = (packed) =>
-  JSON.stringify(packed).replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-  );
+export const toAssetText = (packed) => JSON.stringify(packed);

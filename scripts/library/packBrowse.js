@@ -1,62 +1,82 @@
-// The order of the page that Explore shows with no query.
+// The order of the entries that Explore shows with no query.
 import { hexToLab } from '../../libs/color/index.js';
 import { seededRandom } from '../../libs/random/index.js';
-import { qualityOf } from './packFit.js';
+import { FRONT_PAGE_COUNT, FRONT_PAGE_SIZE } from '../../libs/search/format.js';
+import { getAppeal } from './packAppeal.js';
 
-// Coprime with every column count, so that colors do not line up in one column.
-const COLOR_EVERY = 7;
-const LOOK_AHEAD = 10;
-const LOOK_BACK = 6;
+// One entry in COLOR_INTERVAL is a single color. The interval is coprime with every column count,
+// so that colors do not line up in one column.
+const COLOR_INTERVAL = 7;
+const COLOR_OFFSET = 4;
+
+// The next entry is the one of the best CANDIDATE_COUNT that differs most from the last RECENT_COUNT.
+const CANDIDATE_COUNT = 12;
+const RECENT_COUNT = 6;
+
+const THEME_REPEAT_PENALTY = 0.15;
+const JITTER = 0.04;
 const SEED = 40000;
 
-// A tile shows five colors best. Each repeat of a theme costs this much quality.
-const BEST_COUNT = 5;
-const COUNT_PENALTY = 0.06;
-const REPEAT_PENALTY = 0.25;
-const JITTER = 0.15;
-
-function bestFirst(items, random) {
-  const merit = ({ entry }) =>
-    qualityOf(entry) - COUNT_PENALTY * Math.abs(entry.hexes.length - BEST_COUNT);
-  const repeats = new Map();
+/** Sorts by ascending appeal, so that the best item is on top of the stack. */
+function createStack(items, random) {
+  const countByTheme = new Map();
   return items
-    .sort((a, b) => merit(b) - merit(a))
+    .toSorted((a, b) => b.appeal - a.appeal)
     .map((item) => {
-      const { theme } = item.entry;
-      const earlier = repeats.get(theme) ?? 0;
-      if (theme) repeats.set(theme, earlier + 1);
-      return { ...item, score: merit(item) - REPEAT_PENALTY * earlier + JITTER * random() };
+      const repeatCount = countByTheme.get(item.theme) ?? 0;
+      if (item.theme) countByTheme.set(item.theme, repeatCount + 1);
+      const score = item.appeal - THEME_REPEAT_PENALTY * repeatCount + JITTER * random();
+      return { ...item, score };
     })
-    .sort((a, b) => b.score - a.score);
+    .sort((a, b) => a.score - b.score);
 }
 
-function meanLab(hexes) {
+function getMeanLab(hexes) {
   const labs = hexes.map(hexToLab);
   return ['l', 'a', 'b'].map((axis) => labs.reduce((sum, lab) => sum + lab[axis], 0) / labs.length);
 }
 
-/** Every entry's index: good ones first, each unlike the few before it. */
-export function browseOrder(entries) {
-  const random = seededRandom(SEED);
-  const items = entries.map((entry, index) => ({ entry, index, lab: meanLab(entry.hexes) }));
-  const [colors, palettes] = ['color', 'palette'].map((kind) =>
-    bestFirst(
-      items.filter(({ entry }) => entry.kind === kind),
-      random
-    ).reverse()
-  );
+function getDissimilarity(first, second) {
+  if (first.theme && first.theme === second.theme) return 0;
+  const [l, a, b] = first.lab.map((value, axis) => value - second.lab[axis]);
+  return Math.hypot(l / 2, a, b);
+}
 
-  const order = [];
-  while (order.length < entries.length) {
-    const isColorsTurn = order.length % COLOR_EVERY === COLOR_EVERY - 4 && colors.length > 0;
-    const pile = isColorsTurn || palettes.length === 0 ? colors : palettes;
-    const recent = order.slice(-LOOK_BACK);
-    const gaps = pile
-      .slice(-LOOK_AHEAD)
-      .map(({ lab: [l, a, b] }) =>
-        Math.min(...recent.map(({ lab }) => Math.hypot((l - lab[0]) / 2, a - lab[1], b - lab[2])))
-      );
-    order.push(...pile.splice(gaps.lastIndexOf(Math.max(...gaps)) - gaps.length, 1));
+/** Moves the next item from `stacks` to the end of `sequence`, if any is left. */
+function appendNext(sequence, { colors, palettes }) {
+  const isColorPosition = sequence.length % COLOR_INTERVAL === COLOR_OFFSET && colors.length > 0;
+  const stack = isColorPosition || palettes.length === 0 ? colors : palettes;
+  const recent = sequence.slice(-RECENT_COUNT);
+  const distances = stack
+    .slice(-CANDIDATE_COUNT)
+    .map((item) => Math.min(...recent.map((other) => getDissimilarity(item, other))));
+  const offsetFromEnd = distances.lastIndexOf(Math.max(...distances)) - distances.length;
+  sequence.push(...stack.splice(offsetFromEnd, 1));
+}
+
+/** Every entry's index: the front pages, then the rest by descending appeal. */
+export function getBrowseOrder(entries) {
+  const random = seededRandom(SEED);
+  const items = entries.map((entry, index) => ({
+    index,
+    kind: entry.kind,
+    theme: entry.theme,
+    appeal: getAppeal(entry),
+    lab: getMeanLab(entry.hexes)
+  }));
+  const selectKind = (kind) => items.filter((item) => item.kind === kind);
+  const stacks = {
+    colors: createStack(selectKind('color'), random),
+    palettes: createStack(selectKind('palette'), random)
+  };
+
+  // Filled round-robin, so that every page starts with one of the best palettes.
+  const frontPages = Array.from({ length: FRONT_PAGE_COUNT }, () => []);
+  for (let position = 0; position < FRONT_PAGE_SIZE; position++) {
+    for (const page of frontPages) appendNext(page, stacks);
   }
+
+  const order = frontPages.flat();
+  while (order.length < entries.length) appendNext(order, stacks);
   return order.map(({ index }) => index);
 }

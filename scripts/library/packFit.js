@@ -1,65 +1,84 @@
-// How well an entry fits a word or a tag, from 0 to 1. Search ranks by it.
+// An entry's fit for a word or a tag, from 0 to 1. Search ranks by it.
 import { hexToLab } from '../../libs/color/index.js';
+import { memoize } from '../../libs/memoize.js';
 import { isFiller, wordsOf } from '../../libs/search/words.js';
 
-// The share of the scale that each kind of hit gets.
-const BANDS = { theme: [0.8, 1], name: [0.45, 0.8], tag: [0.01, 0.55], synonym: [0.01, 0.5] };
+// The range of fits for each kind of posting.
+const FIT_RANGES = {
+  theme: [0.8, 1],
+  partialTheme: [0.62, 0.82],
+  name: [0.4, 0.8],
+  tag: [0.05, 0.68],
+  synonym: [0.05, 0.68]
+};
 
-const SAMPLES = 96;
-// Colors this far apart in CIELAB count about a third alike.
-const LIKENESS_SPREAD = 18;
+const MAX_SAMPLES = 64;
+// The Gaussian kernel's bandwidth, in CIELAB units.
+const BANDWIDTH = 18;
 
-const within = ([low, high], share) => low + (high - low) * share;
+// Called for every posting, with few distinct arguments.
+const getWords = memoize(wordsOf);
+const getLab = memoize(hexToLab);
 
-export const qualityOf = (entry) => entry.quality ?? 0.5;
+const scaleToRange = ([low, high], score) => low + (high - low) * score;
 
-/** For each entry, from 0 to 1, how much its colors are like those of the rest of the group. */
-export function likenesses(group) {
-  const labLists = group.map(({ hexes }) => hexes.map(hexToLab));
-  const all = labLists.flat();
-  const samples = all.filter((_, at) => at % Math.ceil(all.length / SAMPLES) === 0);
-  const densityAt = (p) =>
+export const getQuality = (entry) => entry.quality ?? 0.5;
+
+/**
+ * How typical each entry's colors are of `group`, from 0 to 1: their kernel density among the
+ * group's colors. Of the entries that mention "ocean", the blue ones score highest.
+ */
+export function getTypicalities(group) {
+  const labLists = group.map(({ hexes }) => hexes.map((hex) => getLab(hex)));
+  const labs = labLists.flat();
+  const stride = Math.ceil(labs.length / MAX_SAMPLES);
+  const samples = labs.filter((_, index) => index % stride === 0);
+  const getDensity = (p) =>
     samples.reduce((sum, q) => {
-      const squared = (p.l - q.l) ** 2 + (p.a - q.a) ** 2 + (p.b - q.b) ** 2;
-      return sum + Math.exp(-squared / LIKENESS_SPREAD ** 2);
+      const squaredDistance = (p.l - q.l) ** 2 + (p.a - q.a) ** 2 + (p.b - q.b) ** 2;
+      return sum + Math.exp(-squaredDistance / BANDWIDTH ** 2);
     }, 0);
   const means = labLists.map(
-    (labs) => labs.reduce((sum, lab) => sum + Math.sqrt(densityAt(lab)), 0) / labs.length
+    (list) => list.reduce((sum, lab) => sum + Math.sqrt(getDensity(lab)), 0) / list.length
   );
 
-  // A palette's colors are spread out, so it is held against the other palettes only.
-  const best = {};
-  group.forEach(({ kind }, at) => (best[kind] = Math.max(best[kind] ?? 1, means[at])));
-  return group.map(({ kind }, at) => means[at] / best[kind]);
+  // A palette's colors are spread out, so each kind is normalized separately.
+  const maxByKind = { color: 1, palette: 1 };
+  group.forEach(({ kind }, index) => (maxByKind[kind] = Math.max(maxByKind[kind], means[index])));
+  return group.map(({ kind }, index) => means[index] / maxByKind[kind]);
 }
 
-/** The fit of a palette that was made for this word, or 0. "Art" is only half of "art deco". */
-function themeFit(entry, word) {
-  const themeWords = wordsOf(entry.theme ?? '');
+/** The fit of a palette generated for `word`, or 0. "art" is a partial theme of "art deco". */
+function getThemeFit(entry, word) {
+  const themeWords = getWords(entry.theme ?? '');
   if (!themeWords.includes(word)) return 0;
-  return within(BANDS.theme, qualityOf(entry) - (themeWords.length > 1 ? 0.9 : 0));
+  const range = themeWords.length > 1 ? FIT_RANGES.partialTheme : FIT_RANGES.theme;
+  return scaleToRange(range, getQuality(entry));
 }
 
-export function nameFit(entry, word, likeness) {
-  const words = wordsOf(entry.name).filter((other) => other === word || !isFiller(other));
-  const isHead = words[words.length - 1] === word;
-  const share = 0.45 * likeness + 0.35 * qualityOf(entry) + 0.15 / words.length + 0.05 * isHead;
-  return Math.max(themeFit(entry, word), within(BANDS.name, share));
+export function getNameFit(entry, word, typicality) {
+  const words = getWords(entry.name).filter((other) => other === word || !isFiller(other));
+  const isLastWord = words.at(-1) === word;
+  const score =
+    0.45 * typicality + 0.35 * getQuality(entry) + 0.15 / words.length + 0.05 * isLastWord;
+  return Math.max(getThemeFit(entry, word), scaleToRange(FIT_RANGES.name, score));
 }
 
 // Tags and synonyms are listed strongest first.
-const strengthOf = (entry, list, item) => entry.fit?.[item] ?? 1 / (1 + list.indexOf(item) / 2);
+const getStrength = (entry, list, item) =>
+  Object.hasOwn(entry.fit ?? {}, item) ? entry.fit[item] : 1 / (1 + list.indexOf(item) / 2);
 
-export function tagFit(entry, kind, tag) {
+export function getTagFit(entry, kind, tag) {
   const isPalette = entry.kind === 'palette';
-  const share =
-    0.5 * strengthOf(entry, entry[kind], tag) + 0.4 * qualityOf(entry) + 0.1 * isPalette;
-  return Math.max(themeFit(entry, tag), within(BANDS.tag, share));
+  const score =
+    0.5 * getStrength(entry, entry[kind], tag) + 0.4 * getQuality(entry) + 0.1 * isPalette;
+  return Math.max(getThemeFit(entry, tag), scaleToRange(FIT_RANGES.tag, score));
 }
 
-export function synonymFit(entry, word, likeness) {
-  const strength = strengthOf(entry, entry.synonyms.flatMap(wordsOf), word);
-  const isTheme = themeFit(entry, word) > 0;
-  const share = 0.3 * strength + 0.3 * qualityOf(entry) + 0.2 * likeness + 0.2 * isTheme;
-  return within(BANDS.synonym, share);
+export function getSynonymFit(entry, word, typicality) {
+  const synonymWords = entry.synonyms.flatMap((synonym) => getWords(synonym));
+  const strength = getStrength(entry, synonymWords, word);
+  const isPalette = entry.kind === 'palette';
+  const score = 0.15 * strength + 0.3 * getQuality(entry) + 0.45 * typicality + 0.1 * isPalette;
+  return scaleToRange(FIT_RANGES.synonym, score);
 }

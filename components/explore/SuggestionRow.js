@@ -9,18 +9,18 @@ import SampleChip from './SampleChip.js';
 
 const IDEAS = 'ocean sunset forest wedding coffee autumn tropical desert candy winter'.split(' ');
 
-/** Ways into the library: words to try, or the tags of one kind. */
-export default function Shelf({ shelf }) {
+/** Suggested searches. `category` is a tag kind, or "ideas" for keywords. */
+export default function SuggestionRow({ category }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const kind = shelf in TAGS ? shelf : null;
+  const kind = category in TAGS ? category : null;
   return (
-    <View style={styles.shelf}>
-      <AppText role="heading" variant="strong" style={styles.title}>
-        {t(`explore.shelves.${shelf}`)}
+    <View style={styles.row}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {t(`explore.suggestions.${category}`)}
       </AppText>
       <ChipRow>
-        {(TAGS[shelf] ?? IDEAS).map((word) => (
+        {(TAGS[category] ?? IDEAS).map((word) => (
           <SampleChip
             key={word}
             kind={kind}
@@ -35,6 +35,6 @@ export default function Shelf({ shelf }) {
 }
 
 const useStyles = themed(({ space }) => ({
-  shelf: { gap: space.xxs, paddingTop: space.xs, paddingBottom: space.md },
-  title: { paddingHorizontal: space.md }
+  row: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.lg },
+  title: { paddingHorizontal: space.lg }
 }));

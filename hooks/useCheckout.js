@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import usePro, { buyProduct } from './usePro.js';
 
-const EXPLAINED_CODES = ['timeout', 'passActive'];
+const CODES_WITH_MESSAGE = ['timeout', 'pending', 'passActive'];
 
 /**
- * One visit to the Paywall. `isDone` turns true once Pro has been gained, whether by `buy`, by a
- * restore or by a slow purchase that completes. `setback` words an attempt that did not work.
+ * The purchase state of one Paywall visit. `isDone` becomes true when Pro is granted by `buy`, a
+ * restore or a late purchase. `error` is `{ title, message, canRetry }` for a failed attempt.
  */
 export default function useCheckout() {
   const { t } = useTranslation();
   const { isPro, entitlement } = usePro();
-  const holding = isPro ? entitlement.productId : null;
-  const [heldAtFirst] = useState(holding);
+  const activeProductId = isPro ? entitlement.productId : null;
+  const [initialProductId] = useState(activeProductId);
   const [{ isBuying, hasBought, error }, setAttempt] = useState({});
 
   async function buy(productId) {
@@ -20,15 +20,15 @@ export default function useCheckout() {
     setAttempt({ isBuying: true });
     try {
       const isGranted = await buyProduct(productId);
-      // A store that answers without a grant is still waiting, as for a parent's approval.
-      setAttempt(isGranted ? { hasBought: true } : { error: { code: 'timeout' } });
-    } catch (refusal) {
-      setAttempt(refusal?.code === 'canceled' ? {} : { error: refusal ?? {} });
+      // A purchase that resolves without a grant is deferred, for example for a parent's approval.
+      setAttempt(isGranted ? { hasBought: true } : { error: { code: 'pending' } });
+    } catch (purchaseError) {
+      setAttempt(purchaseError?.code === 'canceled' ? {} : { error: purchaseError ?? {} });
     }
   }
 
-  function describe({ code, details }) {
-    const outcome = EXPLAINED_CODES.includes(code) ? code : 'failed';
+  function formatError({ code, details }) {
+    const outcome = CODES_WITH_MESSAGE.includes(code) ? code : 'failed';
     const date = details?.expiresAt && t('pro.date', { date: new Date(details.expiresAt) });
     return {
       title: t(`pro.outcomes.${outcome}.title`),
@@ -40,8 +40,8 @@ export default function useCheckout() {
   return {
     buy,
     isBuying,
-    isDone: Boolean(hasBought || (holding && holding !== heldAtFirst)),
-    setback: error && describe(error),
-    clearSetback: () => setAttempt({})
+    isDone: Boolean(hasBought || (activeProductId && activeProductId !== initialProductId)),
+    error: error && formatError(error),
+    clearError: () => setAttempt({})
   };
 }

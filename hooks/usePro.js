@@ -95,13 +95,19 @@ async function awaitPayment(request) {
   return isProNow();
 }
 
+const getActiveProductId = () => (isProNow() ? useProStore.getState().entitlement.productId : null);
+
 /** Resolves to whether the user is now Pro. */
 export async function buyProduct(productId) {
-  // An earlier attempt that timed out may have gone through since.
+  const previousProductId = getActiveProductId();
   await refreshPro();
-  const { entitlement } = useProStore.getState();
-  if (entitlement.active) refuseSecondPass(productId, [entitlement], Date.now());
-  if (isProNow() && entitlement.productId === productId) return true;
+  const activeProductId = getActiveProductId();
+  if (activeProductId) {
+    // A purchase that timed out has completed since. Starting another would charge twice.
+    if (activeProductId !== previousProductId) return true;
+    refuseSecondPass(productId, [useProStore.getState().entitlement], Date.now());
+    if (activeProductId === productId) return true;
+  }
   return awaitPayment(services().billing.purchase(productId));
 }
 

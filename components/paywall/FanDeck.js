@@ -15,11 +15,11 @@ const BLADES = HUES.map((h, index) => ({
 }));
 
 /** A paint fan with a blade for each of Pro's eight slots. */
-export default function FanDeck() {
+export default function FanDeck({ scale }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         {BLADES.map(({ angle, chips }) => (
           <G key={angle} transform={`translate(${PIVOT.x} ${PIVOT.y}) rotate(${angle})`}>
             <Rect

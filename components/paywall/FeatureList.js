@@ -4,8 +4,6 @@ import { PRO_FEATURES } from '../../constants/proFeatures.js';
 import { themed } from '../../hooks/useTheme.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
-import Panel from '../Panel.js';
-import PaywallHero from './PaywallHero.js';
 
 const ICONS = {
   [PRO_FEATURES.slots]: 'color-palette-outline',
@@ -16,23 +14,20 @@ const ICONS = {
   [PRO_FEATURES.artworkExport]: 'share-outline'
 };
 
-/** All that Pro unlocks, with the `highlighted` feature first and largest. */
-export default function FeatureList({ highlighted }) {
+/** The Pro features, without `excludedFeature`, which PaywallHero shows. */
+export default function FeatureList({ excludedFeature }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const others = Object.values(PRO_FEATURES).filter((feature) => feature !== highlighted);
+  const features = Object.values(PRO_FEATURES).filter((feature) => feature !== excludedFeature);
   return (
-    <Panel flush>
-      <PaywallHero feature={highlighted} />
-      <View role="list" style={styles.list}>
-        {others.map((feature) => (
-          <View key={feature} role="listitem" style={styles.row}>
-            <Icon name={ICONS[feature]} size={19} tone="accent" />
-            <AppText style={styles.title}>{t(`pro.features.${feature}.title`)}</AppText>
-          </View>
-        ))}
-      </View>
-    </Panel>
+    <View role="list" style={styles.list}>
+      {features.map((feature) => (
+        <View key={feature} role="listitem" style={styles.row}>
+          <Icon name={ICONS[feature]} size={19} tone="accent" />
+          <AppText style={styles.title}>{t(`pro.features.${feature}.title`)}</AppText>
+        </View>
+      ))}
+    </View>
   );
 }
 

@@ -5,21 +5,26 @@ import AppText from '../AppText.js';
 import FanDeck from './FanDeck.js';
 
 /** Leads with the `feature` whose lock the user tapped, if there was one. */
-export default function PaywallHero({ feature }) {
+export default function PaywallHero({ feature, isCompact }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const key = feature ? `pro.features.${feature}` : 'pro.pitch';
   return (
     <View style={styles.hero}>
       <View style={styles.words}>
-        <AppText role="heading" variant="title" tone="onHeader" maxFontSizeMultiplier={1.2}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          tone="onHeader"
+          maxFontSizeMultiplier={1.2}
+        >
           {t(`${key}.title`)}
         </AppText>
         <AppText variant="caption" tone="onHeader" maxFontSizeMultiplier={1.5}>
           {t(`${key}.detail`)}
         </AppText>
       </View>
-      <FanDeck />
+      <FanDeck scale={isCompact ? 0.7 : 1} />
     </View>
   );
 }

@@ -2,43 +2,49 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { services } from './services.js';
 
-const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+
+async function captureWhenReady(viewRef, { pixels, ready }) {
+  await ready;
+  // One frame mounts the native views and the next one draws them.
+  await waitForFrame();
+  await waitForFrame();
+  return services().capture.toPng(viewRef, pixels);
+}
 
 /**
- * Turns a drawing into a PNG. Render `stage` anywhere, then `capture(draw, { width, height })`
- * gives bytes of that many pixels. `draw` receives the size to lay itself out at, which is the
- * pixel size over the screen's density, so nothing is stretched and the view stays small.
+ * Renders an element off screen and encodes it as a PNG. Mount `stage` anywhere, then call
+ * `capture(render, pixels, { ready })`, which resolves to the bytes of a PNG of size `pixels`.
+ * `render` receives its layout size in points: `pixels` divided by the pixel ratio. `ready` is an
+ * optional promise for content that loads after mounting, such as an image.
  */
 export default function useCapture() {
-  const view = useRef(null);
+  const viewRef = useRef(null);
   const [queue, setQueue] = useState([]);
   const [job] = queue;
 
   const capture = useCallback(
-    (draw, pixels) =>
+    (render, pixels, { ready } = {}) =>
       new Promise((resolve, reject) => {
-        const density = PixelRatio.get();
-        const size = { width: pixels.width / density, height: pixels.height / density };
-        const next = { drawing: draw(size), size, pixels, resolve, reject };
-        setQueue((waiting) => [...waiting, next]);
+        const pixelRatio = PixelRatio.get();
+        const size = { width: pixels.width / pixelRatio, height: pixels.height / pixelRatio };
+        const newJob = { element: render(size), size, pixels, ready, resolve, reject };
+        setQueue((jobs) => [...jobs, newJob]);
       }),
     []
   );
 
   useEffect(() => {
     if (!job) return;
-    // One frame mounts the native views and the next paints them.
-    nextFrame()
-      .then(nextFrame)
-      .then(() => services().capture.toPng(view, job.pixels))
+    captureWhenReady(viewRef, job)
       .then(job.resolve, job.reject)
-      .finally(() => setQueue((waiting) => waiting.filter((other) => other !== job)));
+      .finally(() => setQueue((jobs) => jobs.filter((queuedJob) => queuedJob !== job)));
   }, [job]);
 
   const stage = job ? (
     <View aria-hidden style={styles.offScreen}>
-      <View ref={view} collapsable={false} style={job.size}>
-        {job.drawing}
+      <View ref={viewRef} collapsable={false} style={job.size}>
+        {job.element}
       </View>
     </View>
   ) : null;

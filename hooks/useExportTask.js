@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { safeFileName } from '../libs/text/index.js';
 import { services } from './services.js';
+import { flash } from './useFlash.js';
 
 export const makeFile = async (title, { extension, mimeType, make }) => ({
   fileName: safeFileName(title, extension),
@@ -8,39 +10,63 @@ export const makeFile = async (title, { extension, mimeType, make }) => ({
   data: await make()
 });
 
+/** A phone opens one share sheet at a time. Other actions conflict only for the same `id`. */
+const isConflicting = (task, other) =>
+  task.action === other.action && (task.action === 'share' || task.id === other.id);
+
 /**
- * Runs one export at a time, as a phone opens only one share sheet. `running` is `{ action, id }`
- * while it lasts; `failure` is `{ action, error }` until the next one starts.
+ * Runs the share, keep and remove actions of an export. `run(action, id, work)` resolves to whether
+ * `work` succeeded. `failure` is `{ action, error }` until the next action starts.
  */
 export default function useExportTask() {
-  const [running, setRunning] = useState(null);
+  const { t } = useTranslation();
+  const [runningTasks, setRunningTasks] = useState([]);
   const [failure, setFailure] = useState(null);
-  const isBusy = useRef(false);
+  // Unlike state, the ref is current for a second tap that arrives before the next render.
+  const activeTasks = useRef(new Set());
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function run(action, id, work) {
-    if (isBusy.current) return false;
-    isBusy.current = true;
-    setRunning({ action, id });
+    const task = { action, id };
+    const tasks = activeTasks.current;
+    if ([...tasks].some((other) => isConflicting(task, other))) return false;
+    tasks.add(task);
+    setRunningTasks([...tasks]);
     setFailure(null);
     try {
       await work();
       return true;
     } catch (error) {
-      setFailure({ action, error });
+      // Unmounting cancels a share, but a request continues and its failure must still be reported.
+      if (isMounted.current) setFailure({ action, error });
+      else if (action !== 'share') flash(t(`exports.failed.${action}`), { tone: 'error' });
       return false;
     } finally {
-      isBusy.current = false;
-      setRunning(null);
+      tasks.delete(task);
+      setRunningTasks([...tasks]);
     }
   }
+
+  const shareFile = (id, getFile) =>
+    run('share', id, async () => {
+      const file = await getFile();
+      if (isMounted.current) await services().sharing.share(file);
+    });
 
   return {
     failure,
     run,
-    isRunning: (action, id) => running?.action === action && running.id === id,
-    forgetFailure: () => setFailure(null),
-    shareFile: (id, getFile) =>
-      run('share', id, async () => services().sharing.share(await getFile())),
-    shareText: (id, text) => run('share', id, () => services().sharing.shareText(text))
+    shareFile,
+    shareText: (id, text) => run('share', id, () => services().sharing.shareText(text)),
+    isRunning: (action, id) =>
+      runningTasks.some((task) => task.action === action && task.id === id),
+    clearFailure: () => setFailure(null)
   };
 }

@@ -11,7 +11,8 @@ const MAX_SHOWN_LENGTH = 20000;
 // Reading blocks the thread, so the spinner gets a frame to appear in first.
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-const titleOfFile = (name) => name.replace(/(?:\.[a-z]+){1,2}$/i, '').replace(/[_-]+/g, ' ');
+const deriveTitle = (fileName) =>
+  fileName.replace(/(?:\.tokens|\.tailwind)?\.\w+$/i, '').replace(/[_-]+/g, ' ');
 
 /**
  * The `text` or the chosen `file`, and what was `found` in it or the `error` that it gave. A file
@@ -75,7 +76,7 @@ export default function useImport() {
         .files.pick()
         .catch(() => flash(t('handoff.refusals.unreadable'), { tone: 'error' }));
       if (!picked) return;
-      await load({ name: picked.name, title: titleOfFile(picked.name) }, async () => {
+      await load({ name: picked.name, title: deriveTitle(picked.name) }, async () => {
         checkSize(picked.size);
         return readSwatches(await picked.readBytes());
       });

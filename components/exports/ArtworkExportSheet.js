@@ -32,7 +32,7 @@ function OpenSheet({ onClose, title, formats }) {
   function openAccount() {
     // There the user may delete what was kept, or make room for what was refused.
     setKeptIds([]);
-    task.forgetFailure();
+    task.clearFailure();
     navigation.navigate(user ? ROUTES.keptExports : ROUTES.signIn);
   }
 

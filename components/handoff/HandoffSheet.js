@@ -33,7 +33,7 @@ function OpenSheet({ title, slots, capture, onClose }) {
   }
 
   function show(format) {
-    task.forgetFailure();
+    task.clearFailure();
     setShown(format);
   }
 
@@ -49,13 +49,13 @@ function OpenSheet({ title, slots, capture, onClose }) {
     );
   }
 
-  // A preview lies on top of the list: closing it, or Android's back button, returns there.
   const text = shown.kind === 'card' ? null : writeSwatches(palette, shown.id);
   return (
     <Sheet
       visible
       title={t(`handoff.formats.${shown.id}.title`)}
-      onClose={() => show(null)}
+      onBack={() => show(null)}
+      onClose={onClose}
       ref={toTop}
       footer={
         <>

@@ -10,6 +10,7 @@ const MAX_DEPTH = 64;
 const STARTS_AN_OBJECT = /^[\s[]*\{\s*(?:["“]|$)/;
 const HEX_KEY = /^(?:hex|hex_?code|colou?r)$/i;
 const GENERIC_VALUE_KEY = /^(?:code|value|rgb)$/i;
+const GENERIC_GROUP_KEY = /^(?:colou?rs?|global|palette|tokens)$/i;
 const SIX_DIGIT_HEX = /^#?[0-9a-f]{6}$/i;
 const WRITTEN_AS_COLOR = /^\s*(?:#\w+|(?:rgb|hsl|hwb|lab|lch|oklab|oklch|color)a?\(.*\))\s*$/i;
 
@@ -143,7 +144,8 @@ function collect(value) {
   visit(isWrapped ? group : value, [], textOrNull(value.$type), 0);
 
   const typed = isWrapped && textOrNull(group.$description);
-  const groupTitle = typed && prefixOf(typed) === key ? typed : key;
+  const keyTitle = GENERIC_GROUP_KEY.test(key) ? null : key;
+  const groupTitle = typed && prefixOf(typed) === key ? typed : keyTitle;
   return findings.finish(
     hasTokens ? 'tokens' : 'json',
     isWrapped ? groupTitle : (value.name ?? value.title)

@@ -126,6 +126,10 @@ describe('tokens', () => {
     });
   });
 
+  test('a generic group name is not a title', () => {
+    expect(read('{"color":{"sea":{"$type":"color","$value":"#2a9d8f"}}}').title).toBeNull();
+  });
+
   test('the type matches in any case', () => {
     expect(hexesIn('{"sea":{"$type":"COLOR","$value":"#2a9d8f"}}')).toEqual(['#2A9D8F']);
   });

@@ -47,7 +47,14 @@ export default function ColorField({ side, hex, onChange, style }) {
   );
 }
 
-const useStyles = themed(({ fonts, size, space }) => ({
+const useStyles = themed(({ fonts, size, space, type }) => ({
   target: { width: size.touch, padding: space.xs + space.xxs },
-  input: { paddingLeft: space.md, paddingRight: 0, fontFamily: fonts.medium }
+  // Tight enough for the widest HEX to fit beside the swatch in a 360 pt window.
+  input: {
+    paddingLeft: space.sm,
+    paddingRight: 0,
+    marginRight: -space.xs,
+    fontFamily: fonts.medium,
+    fontSize: type.body.fontSize
+  }
 }));

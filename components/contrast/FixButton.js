@@ -8,7 +8,7 @@ import useProGate from '../../hooks/useProGate.js';
 import useSubjectActions from '../../hooks/useSubjectActions.js';
 import { themed } from '../../hooks/useTheme.js';
 import useWrite from '../../hooks/useWrite.js';
-import { LEVELS, checkContrast, targetFor } from '../../libs/contrast/index.js';
+import { LEVELS, checkContrast, findSlotIndex, targetFor } from '../../libs/contrast/index.js';
 import { hexesOf, withHex } from '../../libs/palette/index.js';
 import Button from '../Button.js';
 import FixSheet from './FixSheet.js';
@@ -32,9 +32,10 @@ export default function FixButton({ pair, subject, onFixed }) {
     onFixed(fixed);
   }
 
-  async function apply(fixed, side, position) {
-    const change = (slot, index) => (index === position ? withHex(slot, fixed[side]) : slot);
-    await applySlots(subject.slots.map(change));
+  async function applyFix(fixed, side, slotIndex) {
+    await applySlots(
+      subject.slots.map((slot, index) => (index === slotIndex ? withHex(slot, fixed[side]) : slot))
+    );
     if (subject.palette) flash(t('contrast.fix.applied'));
     show(fixed);
   }
@@ -49,8 +50,8 @@ export default function FixButton({ pair, subject, onFixed }) {
   );
 
   function renderActions(fixed, side) {
-    const position = hexesOf(subject.slots).indexOf(pair[side]);
-    return position < 0 ? (
+    const slotIndex = findSlotIndex(hexesOf(subject.slots), pair, side);
+    return slotIndex < 0 ? (
       <View style={styles.actions}>
         {action('copy', 'secondary', () => copy(fixed[side]))}
         {action('use', 'primary', () => show(fixed))}
@@ -59,7 +60,7 @@ export default function FixButton({ pair, subject, onFixed }) {
       <View style={styles.actions}>
         {action('tryOnly', 'secondary', () => show(fixed))}
         {action(subject.palette ? 'apply' : 'applyToCopy', 'primary', () =>
-          write(() => apply(fixed, side, position))
+          write(() => applyFix(fixed, side, slotIndex))
         )}
       </View>
     );

@@ -5,7 +5,7 @@ import IconButton from '../IconButton.js';
 import ColorField from './ColorField.js';
 
 // Narrower than this, or with larger text, two HEX values no longer fit side by side.
-const SIDE_BY_SIDE_WIDTH = 375;
+const SIDE_BY_SIDE_WIDTH = 360;
 
 export default function PairFields({ pair, onChange }) {
   const { t } = useTranslation();

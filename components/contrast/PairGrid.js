@@ -9,8 +9,8 @@ import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 import GradeMark from './GradeMark.js';
 
-// A cell this wide has room for a HEX on one line.
-const ROOMY_CELL = 62;
+// A narrower diagonal cell omits the "#" of its HEX.
+const FULL_HEX_WIDTH = 62;
 
 /** The rows of checkAllPairs, edge to edge. It scrolls sideways rather than shrink under 44 pt. */
 export default function PairGrid({ hexes, rows, view, onOpen }) {
@@ -19,7 +19,7 @@ export default function PairGrid({ hexes, rows, view, onOpen }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const cell = [styles.cell, { width: size.touch * Math.max(1, fontScale) }];
-  const isRoomy = width / hexes.length >= ROOMY_CELL * fontScale;
+  const fitsFullHex = width / hexes.length >= FULL_HEX_WIDTH * fontScale;
   const seen = hexes.map((hex) => simulateVision(hex, view));
 
   function renderRow(row, y) {
@@ -29,8 +29,8 @@ export default function PairGrid({ hexes, rows, view, onOpen }) {
         {row.map(({ text, background, label, grade }, x) =>
           x === y ? (
             <View key={x} aria-hidden style={cell}>
-              <AppText variant="tiny" color={ink} centered>
-                {isRoomy ? background : `${background.slice(1, 4)}\n${background.slice(4)}`}
+              <AppText variant="tiny" color={ink} centered style={styles.hex}>
+                {fitsFullHex ? background : background.slice(1)}
               </AppText>
             </View>
           ) : (
@@ -68,6 +68,7 @@ const useStyles = themed(({ colors, space }) => ({
   grid: { paddingVertical: 1, backgroundColor: colors.line },
   columns: { marginBottom: space.xxs },
   row: { flexDirection: 'row' },
+  hex: { alignSelf: 'stretch', marginHorizontal: -space.xs, letterSpacing: -0.3 },
   cell: {
     flexGrow: 1,
     alignItems: 'center',

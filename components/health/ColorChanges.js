@@ -61,7 +61,7 @@ const useStyles = themed(({ colors, radius, space }) => ({
   band: { flexDirection: 'row' },
   half: {
     flex: 1,
-    minHeight: 40,
+    minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
 import { HEALTHY_SCORE } from '../../libs/health/index.js';
 import AppText from '../AppText.js';
+import ColorStrip from '../ColorStrip.js';
 import StatusMark from '../StatusMark.js';
 import ScoreRing from './ScoreRing.js';
+
+const SWATCH_SIZE = 14;
 
 /** One finding of explainHealth: the score, what it means and what holds it down. */
 export default function ScoreRow({ finding: { name, score, reason, ...facts } }) {
@@ -26,9 +29,18 @@ export default function ScoreRow({ finding: { name, score, reason, ...facts } })
         <AppText variant="caption" tone="muted">
           {t(`health.${name}.meaning`)}
         </AppText>
-        <AppText variant="caption">{t(`health.${name}.${reason}`, facts)}</AppText>
+        <View style={styles.reason}>
+          {facts.hex && (
+            <ColorStrip rounded hexes={[facts.hex]} height={SWATCH_SIZE} style={styles.swatch} />
+          )}
+          <AppText variant="caption" style={styles.words}>
+            {t(`health.${name}.${reason}`, facts)}
+          </AppText>
+        </View>
         {facts.ceiling < 100 && (
-          <AppText variant="caption">{t('health.contrast.ceiling', facts)}</AppText>
+          <AppText variant="caption" tone="muted">
+            {t('health.contrast.ceiling', facts)}
+          </AppText>
         )}
       </View>
     </View>
@@ -38,5 +50,7 @@ export default function ScoreRow({ finding: { name, score, reason, ...facts } })
 const useStyles = themed(({ space }) => ({
   row: { flexDirection: 'row', gap: space.md, paddingVertical: space.xxs },
   words: { flex: 1 },
+  reason: { flexDirection: 'row', gap: space.xs },
+  swatch: { width: SWATCH_SIZE, marginTop: space.xxs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' }
 }));

@@ -1,3 +1,3 @@
 export { LEVELS, MIN_RATIOS, TEXT_SIZES, checkContrast, gradeOf, targetFor } from './check.js';
 export { fixContrast } from './fix.js';
-export { checkAllPairs, strongestPair } from './pairs.js';
+export { checkAllPairs, findSlotIndex, strongestPair } from './pairs.js';

@@ -20,3 +20,12 @@ export function checkAllPairs(hexes) {
   );
   return { rows, counts };
 }
+
+/**
+ * The index in `hexes` of the slot that a fix to `side` of `pair` replaces, or -1. One slot cannot
+ * hold both sides of a fixed pair, so equal sides need a second slot of that color.
+ */
+export function findSlotIndex(hexes, pair, side) {
+  const index = hexes.indexOf(pair[side]);
+  return pair.text === pair.background ? hexes.indexOf(pair[side], index + 1) : index;
+}

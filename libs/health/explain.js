@@ -20,12 +20,13 @@ function explainContrast(tones) {
 function explainHarmony(tones, score) {
   if (!tones.some(hueWeight)) return { reason: 'neutral' };
   const [fit] = fitSchemes(tones);
-  const stray = mostOf(tones, (tone) => hueWeight(tone) * angleToFit(tone, fit));
+  if (score >= NEAR_PERFECT) return { reason: 'fits', scheme: fit.scheme.name };
+  const outlier = mostOf(tones, (tone) => hueWeight(tone) * angleToFit(tone, fit));
   return {
-    reason: score >= NEAR_PERFECT ? 'fits' : 'stray',
+    reason: 'outlier',
     scheme: fit.scheme.name,
-    hex: toneToHex(stray),
-    angle: Math.round(angleToFit(stray, fit))
+    hex: toneToHex(outlier),
+    angle: Math.round(angleToFit(outlier, fit))
   };
 }
 
@@ -38,10 +39,10 @@ function explainBalance(tones, score) {
   return { reason: hasLight ? 'noDark' : 'midtones' };
 }
 
-const explainVibrancy = (tones, score) => ({
-  reason: score >= NEAR_PERFECT ? 'vivid' : 'dullest',
-  hex: toneToHex(mostOf(tones, (tone) => -tone.chroma))
-});
+const explainVibrancy = (tones, score) =>
+  score >= NEAR_PERFECT
+    ? { reason: 'vivid' }
+    : { reason: 'lowestChroma', hex: toneToHex(mostOf(tones, (tone) => -tone.chroma)) };
 
 const EXPLAINERS = {
   contrast: explainContrast,

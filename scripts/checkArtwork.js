@@ -1,7 +1,7 @@
-// Checks Recolor against Chromium's rendering of every SVG file under a folder:
-//   node scripts/checkArtwork.js <folder>
-// An expected.json in the folder may give each file's `required` and `allowed` colors, whether it is
-// `flat` (all of it can be recolored) or `overLimit`, and its `alphaTolerance`.
+// Checks Recolor against Chromium's rendering of every SVG file in a directory tree:
+//   npm run check:artwork -- <directory>
+// An optional expected.json there gives, by file name, the `required` and `allowed` colors, `flat`
+// (every pixel can be recolored), `overLimit` and `alphaTolerance`.
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
@@ -17,25 +17,62 @@ import { chromiumOptions } from './chromium.js';
 import { countPixels, differsBy, renderImage } from './pixels.js';
 
 const LONG_EDGE = 256;
-const ONE_COLOR = '#C8329B';
+const FLAT_COLOR = '#C8329B';
 const PALETTE = ['#12263A', '#D1495B', '#00798C', '#EDAE49', '#F4EDEA'];
-// Edges are smoothed a little differently once transforms and shapes are normalized.
-const PREVIEW_SLACK = 0.002;
-const LEAVES_COLORS = /images|Images|filter|colorFormulas|webContent|animation/;
-const CHANGES_PREVIEW = /unshown|webContent|filters|blend|repeating|Layout|Effects|Size|animation/;
+// The fraction of pixels that may differ: normalized geometry is antialiased slightly differently.
+const PREVIEW_TOLERANCE = 0.002;
+// Warnings that announce colors outside the mapping, and warnings that announce a preview mismatch.
+const COLOR_WARNINGS = /images|linkedFiles|filter|blendModes|colorFormulas|webContent|animation/i;
+const PREVIEW_WARNINGS =
+  /unshownImages|linkedFiles|webContent|filters|blendModes|colorFormulas|repeatingGradients|patterns|relativeLayout|text|previewSize|animation/;
 
-const mapEach = ({ sourceColors }, change) =>
-  Object.fromEntries(sourceColors.map((hex) => [hex, change(hex)]));
-
-function nudge(hex) {
+function flipLowestBit(hex) {
   const rgb = hexToRgb(hex);
   return rgbToHex({ ...rgb, b: rgb.b ^ 1 });
 }
 
-function listFaults({ sourceColors }, { required, allowed }) {
+function checkColorList({ sourceColors }, { required, allowed }) {
   const missing = required.filter((hex) => !sourceColors.includes(hex));
-  const extra = sourceColors.filter((hex) => ![...required, ...allowed].includes(hex));
-  return [missing.length && `misses ${missing}`, extra.length && `also lists ${extra}`];
+  const unexpected = sourceColors.filter((hex) => ![...required, ...allowed].includes(hex));
+  return [missing.length && `missing ${missing}`, unexpected.length && `unexpected ${unexpected}`];
+}
+
+/** Compares `originalPixels` with the identity, one-bit and single-color exports. */
+async function checkExports(renderSvg, originalPixels, artwork, expected) {
+  const renderMapped = (mapColor) => {
+    const colors = Object.fromEntries(artwork.sourceColors.map((hex) => [hex, mapColor(hex)]));
+    return renderSvg(recolorArtwork(artwork, colors));
+  };
+  const identityPixels = await renderMapped((hex) => hex);
+  const oneBitPixels = await renderMapped(flipLowestBit);
+  const flatPixels = await renderMapped(() => FLAT_COLOR);
+  if (!identityPixels || !oneBitPixels || !flatPixels) return ['an export fails to decode'];
+
+  const { r, g, b } = hexToRgb(FLAT_COLOR);
+  // Premultiplication makes the color of a low-alpha pixel imprecise.
+  const hasOtherColor = (pixel) => pixel[3] > 32 && differsBy(12)(pixel, [r, g, b, pixel[3]]);
+  const isFlat = expected?.flat ?? !COLOR_WARNINGS.test(artwork.warnings.join());
+  const alphaTolerance = expected?.alphaTolerance ?? (artwork.warnings.includes('text') ? 64 : 2);
+  const differsInAlpha = (first, second) => Math.abs(first[3] - second[3]) > alphaTolerance;
+  // A Display P3 color is listed as its sRGB fallback, so a one-bit change moves it further.
+  const isWideGamut = recolorArtwork(artwork, {}).includes('display-p3');
+  const pixelCounts = {
+    'differ under the identity mapping': countPixels(differsBy(0), originalPixels, identityPixels),
+    'differ under a one-bit change':
+      !isWideGamut && countPixels(differsBy(16), originalPixels, oneBitPixels),
+    'are not recolored': isFlat && countPixels(hasOtherColor, flatPixels),
+    'differ in alpha': countPixels(differsInAlpha, originalPixels, flatPixels)
+  };
+  return Object.entries(pixelCounts).map(([label, count]) => count && `${count} pixels ${label}`);
+}
+
+/** The fraction of pixels that differ between the normalized drawing and the exported SVG. */
+async function measurePreviewMismatch(renderSvg, artwork) {
+  const colors = mappedColors(autoMap(artwork.sourceColors, PALETTE), PALETTE);
+  const exportPixels = await renderSvg(recolorArtwork(artwork, colors));
+  const previewPixels = await renderSvg(previewMarkup(artwork, colors));
+  if (!exportPixels || !previewPixels) return 1;
+  return countPixels(differsBy(24), exportPixels, previewPixels) / (exportPixels.length / 4);
 }
 
 async function checkFile(page, bytes, expected) {
@@ -43,73 +80,53 @@ async function checkFile(page, bytes, expected) {
   try {
     artwork = readArtwork(bytes);
   } catch (error) {
-    const isBroken = error.code === 'unreadable' && !(await renderImage(page, bytes));
-    const isRight = expected ? expected.overLimit : isBroken || error.details?.limit;
-    return { note: `refused: ${error.code}`, faults: isRight ? [] : [error.stack] };
+    const isInvalid = !(await renderImage(page, bytes, { width: 1, height: 1 }));
+    const isExpected = expected
+      ? expected.overLimit
+      : error.code && (isInvalid || error.details.limit);
+    return { outcome: `rejected: ${error.code}`, failures: isExpected ? [] : [error.stack] };
   }
 
   const { width, height } = artwork.drawing;
-  const fit = (length) => Math.ceil((length * LONG_EDGE) / Math.max(width, height));
-  const render = (svg) => renderImage(page, svg, { width: fit(width), height: fit(height) });
-  const recolored = (change) => render(recolorArtwork(artwork, mapEach(artwork, change)));
-  const original = await render(bytes);
-  if (!original) return { note: 'read, though Chromium cannot', faults: [] };
+  const toPixels = (length) => Math.ceil((length * LONG_EDGE) / Math.max(width, height));
+  const renderSvg = (svg) =>
+    renderImage(page, svg, { width: toPixels(width), height: toPixels(height) });
+  const originalPixels = await renderSvg(bytes);
+  if (!originalPixels) return { outcome: 'accepted, but invalid in Chromium', failures: [] };
 
-  const colors = mappedColors(autoMap(artwork.sourceColors, PALETTE), PALETTE);
-  const same = await recolored((hex) => hex);
-  const nudged = await recolored(nudge);
-  const flat = await recolored(() => ONE_COLOR);
-  const exported = await recolored((hex) => colors[hex]);
-  const preview = await render(previewMarkup(artwork, colors));
-  if (![same, nudged, flat, exported, preview].every(Boolean)) return { faults: ['does not open'] };
-
-  const { r, g, b } = hexToRgb(ONE_COLOR);
-  // Fainter pixels hold their color less exactly.
-  const isStray = (pixel) => pixel[3] > 32 && differsBy(12)(pixel, [r, g, b, pixel[3]]);
-  const warnings = artwork.warnings.join();
-  const tolerance = expected?.alphaTolerance ?? (/text/.test(warnings) ? 64 : 2);
-  const counts = {
-    'change under the same colors': countPixels(differsBy(0), original, same),
-    // A Display P3 color is listed by its fallback, so a nudge moves it further.
-    'jump when each color moves by one': bytes.includes('display-p3')
-      ? 0
-      : countPixels(differsBy(16), original, nudged),
-    'keep another color':
-      (expected?.flat ?? !LEAVES_COLORS.test(warnings)) && countPixels(isStray, flat),
-    'change transparency': countPixels((p, q) => Math.abs(p[3] - q[3]) > tolerance, original, flat)
-  };
-  const previewGap = countPixels(differsBy(24), exported, preview) / (exported.length / 4);
-  const isPreviewOff = previewGap > PREVIEW_SLACK;
-  const isExplained = CHANGES_PREVIEW.test(warnings);
-  return {
-    note: isPreviewOff && isExplained ? 'preview differs, with a warning' : undefined,
-    faults: [
-      ...(expected ? listFaults(artwork, expected) : []),
-      ...Object.entries(counts).map(([what, count]) => count && `${count} pixels ${what}`),
-      isPreviewOff && !isExplained && `${(previewGap * 100).toFixed(1)}% of the preview differs`
-    ].filter(Boolean)
-  };
+  const failures = [
+    ...(expected ? checkColorList(artwork, expected) : []),
+    ...(await checkExports(renderSvg, originalPixels, artwork, expected))
+  ].filter(Boolean);
+  const mismatch = await measurePreviewMismatch(renderSvg, artwork);
+  if (mismatch <= PREVIEW_TOLERANCE) return { outcome: 'passed', failures };
+  if (!PREVIEW_WARNINGS.test(artwork.warnings.join())) {
+    failures.push(`${(mismatch * 100).toFixed(1)}% of the preview differs`);
+  }
+  return { outcome: 'preview differs, with a warning', failures };
 }
 
-const [folder] = process.argv.slice(2);
-if (!folder || !existsSync(folder)) {
-  console.error('Usage: node scripts/checkArtwork.js <folder of SVG files>');
+const [inputDirectory] = process.argv.slice(2);
+if (!inputDirectory || !existsSync(inputDirectory)) {
+  console.error('Usage: npm run check:artwork -- <directory of SVG files>');
   process.exit(2);
 }
-const expectedPath = join(folder, 'expected.json');
+const expectedPath = join(inputDirectory, 'expected.json');
 const expectations = existsSync(expectedPath) ? JSON.parse(readFileSync(expectedPath)) : {};
-const names = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.svg'));
+const fileNames = readdirSync(inputDirectory, { recursive: true }).filter((name) =>
+  name.endsWith('.svg')
+);
 
 const browser = await chromium.launch(chromiumOptions());
 const page = await browser.newPage({ offline: true });
-const tally = {};
-for (const name of names.sort()) {
-  const bytes = readFileSync(join(folder, name));
-  const { note = 'right', faults } = await checkFile(page, bytes, expectations[name]);
-  if (faults.length > 0) console.log(`${name}: ${faults.join('; ')}`);
-  const outcome = faults.length > 0 ? 'wrong' : note;
-  tally[outcome] = (tally[outcome] ?? 0) + 1;
+const outcomeCounts = {};
+for (const fileName of fileNames.sort()) {
+  const bytes = readFileSync(join(inputDirectory, fileName));
+  const result = await checkFile(page, bytes, expectations[fileName]);
+  const outcome = result.failures.length > 0 ? 'failed' : result.outcome;
+  if (outcome !== 'passed') console.log(`${fileName}: ${[outcome, ...result.failures].join('; ')}`);
+  outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
 }
 await browser.close();
-console.table(tally);
-process.exitCode = tally.wrong ? 1 : 0;
+console.table(outcomeCounts);
+process.exitCode = outcomeCounts.failed ? 1 : 0;

@@ -1,4 +1,5 @@
 import { memo, useId } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import Svg, {
   ClipPath,
   Defs,
@@ -58,9 +59,19 @@ const COMPONENTS = {
 // On native, the parent reads these children's props directly, so they cannot have a wrapper.
 const UNWRAPPED_TAGS = new Set(['stop', 'feMergeNode']);
 
+// Native code reads stdDeviation in screen units, not user units. On iOS they are points. Android
+// doubles the value to get a RenderScript radius in pixels, whose deviation is 0.4 × the radius.
+const BLUR_UNITS_PER_POINT = Platform.select({ ios: 1, android: PixelRatio.get() / (2 * 0.4) });
+
+const scaleNumberList = (list, factor) => list.replace(/\S+/g, (number) => number * factor);
+
 function renderNode({ node, ...options }) {
   const Component = COMPONENTS[node.tag];
   const props = resolveNodeProps(node, options.colors, options.idPrefix);
+  if (props.stdDeviation && BLUR_UNITS_PER_POINT) {
+    const factor = node.userScale * options.pointsPerUnit * BLUR_UNITS_PER_POINT;
+    props.stdDeviation = scaleNumberList(props.stdDeviation, factor);
+  }
   if (node.tag === 'image' && options.onImageLoad) props.onLoad = options.onImageLoad;
   return (
     <Component {...props}>{node.children && renderChildren(node.children, options)}</Component>
@@ -69,6 +80,7 @@ function renderNode({ node, ...options }) {
 
 const arePropsEqual = (previous, next) =>
   previous.node === next.node &&
+  previous.pointsPerUnit === next.pointsPerUnit &&
   listSubtreeColors(next.node).every((source) => previous.colors[source] === next.colors[source]);
 
 const DrawingNode = memo(renderNode, arePropsEqual);
@@ -83,12 +95,13 @@ function renderChildren(nodes, options) {
 }
 
 /**
- * Renders a normalized `drawing` at the size of its parent. `colors` maps source colors to their
- * replacements; a change re-renders only the nodes that use a changed color.
+ * Renders a normalized `drawing` in a parent that is `width` points wide. `colors` maps source
+ * colors to their replacements; a change re-renders only the nodes that use a changed color.
  */
-export default memo(function ArtworkDrawing({ drawing, colors, onImageLoad }) {
+export default memo(function ArtworkDrawing({ drawing, colors, width, onImageLoad }) {
   const idPrefix = `artwork${useId().replace(/\W/g, '')}-`;
-  const options = { colors, idPrefix, onImageLoad };
+  const pointsPerUnit = (width / drawing.width) * drawing.viewBoxScale;
+  const options = { colors, idPrefix, pointsPerUnit, onImageLoad };
   return (
     <Svg
       width="100%"

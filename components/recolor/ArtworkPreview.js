@@ -19,7 +19,7 @@ export default function ArtworkPreview({ drawing, colors }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [showsOriginal, setShowsOriginal] = useState(false);
   const [hasDarkBackdrop, setHasDarkBackdrop] = useState(false);
 
@@ -30,28 +30,31 @@ export default function ArtworkPreview({ drawing, colors }) {
 
   const height = Math.max(
     MIN_HEIGHT,
-    Math.round((window.height - CHROME_HEIGHT) * HEIGHT_FRACTION)
+    Math.round((windowSize.height - CHROME_HEIGHT) * HEIGHT_FRACTION)
   );
   const scale = Math.min(
-    (Math.min(window.width, theme.size.content) - 2 * theme.space.lg) / drawing.width,
+    (Math.min(windowSize.width, theme.size.content) - 2 * theme.space.lg) / drawing.width,
     (height - theme.space.md - theme.size.touch) / drawing.height
   );
+  const drawingSize = {
+    width: Math.ceil(drawing.width * scale),
+    height: Math.ceil(drawing.height * scale)
+  };
 
   return (
     <View style={[styles.preview, { height }]}>
-      <Checkerboard width={window.width} height={height} isDark={hasDarkBackdrop} />
+      <Checkerboard width={windowSize.width} height={height} isDark={hasDarkBackdrop} />
       <View style={styles.canvas}>
         <View
           accessible
           role="img"
           aria-label={t(showsOriginal ? 'recolor.preview.original' : 'recolor.preview.recolored')}
           aria-busy={isRendering}
-          style={{
-            width: Math.ceil(drawing.width * scale),
-            height: Math.ceil(drawing.height * scale)
-          }}
+          style={drawingSize}
         >
-          {renderedColors && <ArtworkDrawing drawing={drawing} colors={renderedColors} />}
+          {renderedColors && (
+            <ArtworkDrawing drawing={drawing} colors={renderedColors} width={drawingSize.width} />
+          )}
         </View>
       </View>
       <View style={styles.toolbar}>

@@ -40,8 +40,8 @@ export default function RecolorExportSheet({
 
   function capturePng() {
     const { ready, onImageLoad } = trackImageLoads(drawing);
-    const renderDrawing = () => (
-      <ArtworkDrawing drawing={drawing} colors={colors} onImageLoad={onImageLoad} />
+    const renderDrawing = ({ width }) => (
+      <ArtworkDrawing drawing={drawing} colors={colors} width={width} onImageLoad={onImageLoad} />
     );
     return capture(renderDrawing, pngSize, { ready });
   }

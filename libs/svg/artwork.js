@@ -7,13 +7,15 @@ import { DrawingReader } from './drawing/reader.js';
 import { buildTemplate, fillTemplate } from './export/template.js';
 import { checkArtworkSize, refusal } from './limits.js';
 import { lightnessOrder } from './mapping.js';
+import { adaptToNative } from './native/index.js';
 import { WARNINGS, documentWarnings } from './warnings.js';
 import { parseDocument } from './xml/document.js';
 
-const [PARSED, DRAWN] = [0.45, 0.95];
+// The overall progress at the end of each stage.
+const [PARSED, DRAWN, ADAPTED] = [0.45, 0.85, 0.95];
 const ELEMENTS_PER_STEP = 500;
 
-function* between(from, to, steps) {
+function* scaleProgress(from, to, steps) {
   for (;;) {
     const { done, value } = steps.next();
     if (done) return value;
@@ -22,23 +24,24 @@ function* between(from, to, steps) {
 }
 
 function* read(bytes) {
-  const document = yield* between(0, PARSED, parseDocument(decodeText(bytes)));
+  const document = yield* scaleProgress(0, PARSED, parseDocument(decodeText(bytes)));
   const warnings = documentWarnings(document);
   const { declarationsOf, sites } = createCascade(document, warnings);
   const reader = new DrawingReader(document, declarationsOf, warnings);
-  const drawing = yield* between(PARSED, DRAWN, readDrawing(reader));
+  const drawing = yield* scaleProgress(PARSED, DRAWN, readDrawing(reader));
+  const definitions = yield* scaleProgress(DRAWN, ADAPTED, adaptToNative(reader, drawing.nodes));
 
   // Hidden layers and unused definitions were not drawn, but their colors need places too.
   for (let index = 0; index < document.elements.length; index++) {
     if (document.elements[index].name) declarationsOf(document.elements[index]);
-    if (index % ELEMENTS_PER_STEP === 0) yield DRAWN;
+    if (index % ELEMENTS_PER_STEP === 0) yield ADAPTED;
   }
 
   const colors = [...reader.sourceColors];
   return {
     sourceColors: lightnessOrder(colors).map((index) => colors[index]),
     warnings: WARNINGS.filter((warning) => warnings.has(warning)),
-    drawing,
+    drawing: { ...drawing, definitions },
     template: buildTemplate(reader, sites)
   };
 }

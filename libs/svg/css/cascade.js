@@ -1,5 +1,5 @@
 import { colorDistance } from '../../color/index.js';
-import { memoize } from '../memo.js';
+import { memoize } from '../../memoize.js';
 import { decodeCharacters } from '../xml/characters.js';
 import { rawValueAt } from '../xml/element.js';
 import { createDeclarationReaders, placeDeclaration } from './declarations.js';

@@ -1,5 +1,5 @@
 import parse from 'css-tree/parser';
-import { memoize } from '../memo.js';
+import { memoize } from '../../memoize.js';
 import { parsePaint, placePaint } from './paint.js';
 import {
   COLOR_PROPERTIES,

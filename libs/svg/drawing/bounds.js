@@ -1,36 +1,86 @@
+import { memoize } from '../../memoize.js';
 import { segmentsOf } from './pathData.js';
-import { compose } from './transform.js';
 
-const corners = (x, y, width, height) => [
-  [x, y],
-  [x + width, y],
-  [x, y + height],
-  [x + width, y + height]
-];
-
-function outlineOf({ tag, props }) {
-  const { d, x, y, width, height, cx, cy, rx, ry } = props;
-  if (tag === 'path') return segmentsOf(d).flatMap((segment) => segment.points);
-  if (tag === 'ellipse') return corners(cx - rx, cy - ry, 2 * rx, 2 * ry);
-  return width ? corners(x, y, width, height) : [];
+/** The smallest `{ x, y, width, height }` that contains `points`; undefined if there are none. */
+function enclosePoints(points) {
+  if (points.length === 0) return undefined;
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [x, y] of points) {
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-/** A box around all shapes, for a file that states no size. Undefined if there are none. */
-export function boundsOf(nodes) {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  function include(node, outer) {
-    const matrix = compose(outer, node.props.transform);
-    const [a, b, c, d, e, f] = matrix;
-    const margin = ((node.props.strokeWidth ?? 0) * Math.hypot(a, b)) / 2;
-    for (const [x, y] of outlineOf(node)) {
-      left = Math.min(left, a * x + c * y + e - margin);
-      right = Math.max(right, a * x + c * y + e + margin);
-      top = Math.min(top, b * x + d * y + f - margin);
-      bottom = Math.max(bottom, b * x + d * y + f + margin);
-    }
-    if (node.tag === 'g') for (const child of node.children) include(child, matrix);
+function listCorners({ x, y, width, height }, [a, b, c, d, e, f] = [1, 0, 0, 1, 0, 0]) {
+  return [x, x + width].flatMap((cornerX) =>
+    [y, y + height].map((cornerY) => [a * cornerX + c * cornerY + e, b * cornerX + d * cornerY + f])
+  );
+}
+
+export const transformBox = (box, matrix) => enclosePoints(listCorners(box, matrix));
+
+export const hasArea = (box) => box?.width > 0 && box.height > 0;
+
+/** The point at parameter `t` of a Bézier curve, by De Casteljau's algorithm. */
+function evaluateCurve(points, t) {
+  if (points.length === 1) return points[0];
+  const interpolate = ([x, y], index) => [
+    points[index][0] * (1 - t) + x * t,
+    points[index][1] * (1 - t) + y * t
+  ];
+  return evaluateCurve(points.slice(1).map(interpolate), t);
+}
+
+/** The parameters in (0, 1) at which one coordinate of a quadratic or cubic curve is extreme. */
+function findExtrema([p0, p1, p2, p3]) {
+  const a = p3 === undefined ? 0 : p3 - 3 * p2 + 3 * p1 - p0;
+  const b = (p3 === undefined ? 1 : 2) * (p2 - 2 * p1 + p0);
+  const c = p1 - p0;
+  const root = Math.sqrt(b * b - 4 * a * c);
+  const parameters = Math.abs(a) < 1e-9 ? [-c / b] : [(root - b) / (2 * a), (-root - b) / (2 * a)];
+  return parameters.filter((t) => t > 0 && t < 1);
+}
+
+/** The end points and extreme points of a line, a curve or a chain of cubic curves. */
+function listExtremePoints(points) {
+  if (points.length <= 2) return points;
+  if (points.length > 4) return [points.slice(0, 4), points.slice(3)].flatMap(listExtremePoints);
+  const parameters = [0, 1].flatMap((axis) => findExtrema(points.map((point) => point[axis])));
+  return [points[0], points[points.length - 1], ...parameters.map((t) => evaluateCurve(points, t))];
+}
+
+function measureShape({ tag, props: { d, x, y, width, height, cx, cy, rx, ry } }) {
+  if (tag === 'path') {
+    return enclosePoints(segmentsOf(d).flatMap(({ points }) => listExtremePoints(points)));
   }
-  for (const node of nodes) include(node, [1, 0, 0, 1, 0, 0]);
-  const box = { x: left, y: top, width: right - left, height: bottom - top };
-  return box.width > 0 && box.height > 0 ? box : undefined;
+  if (tag === 'ellipse') return { x: cx - rx, y: cy - ry, width: 2 * rx, height: 2 * ry };
+  return tag === 'rect' || tag === 'image' ? { x, y, width, height } : undefined;
+}
+
+const inflateBox = ({ x, y, width, height }, amount) => ({
+  x: x - amount / 2,
+  y: y - amount / 2,
+  width: width + amount,
+  height: height + amount
+});
+
+/**
+ * Returns a cached `getBounds(node)`: the node's bounding box before its own transform (SVG 2,
+ * 8.10), or undefined if it has none. Text is not measured, since that requires font metrics.
+ */
+export function createBoundsReader({ includesStroke }) {
+  const getBounds = memoize((node) => {
+    if (node.tag === 'g') {
+      const measurable = node.children.filter((child) => getBounds(child));
+      return enclosePoints(
+        measurable.flatMap((child) => listCorners(getBounds(child), child.props.transform))
+      );
+    }
+    const box = measureShape(node);
+    return box && includesStroke ? inflateBox(box, node.props.strokeWidth ?? 0) : box;
+  });
+  return getBounds;
 }

@@ -1,7 +1,7 @@
 import { toFraction } from '../css/lengths.js';
 import { buildFilter } from './filters.js';
 import { EFFECT_REGION, placement } from './measure.js';
-import { BOX_UNITS, USER_UNITS, makeNode, unitsOf } from './node.js';
+import { BOX_UNITS, USER_UNITS, makeNode, oneOf, unitsOf } from './node.js';
 import { compose, transformOf } from './transform.js';
 
 function linked(reader, { style, scope }, property, name, build) {
@@ -10,13 +10,10 @@ function linked(reader, { style, scope }, property, name, build) {
 }
 
 function buildClip(reader, item) {
-  if (item.element.attributes.clipPathUnits === BOX_UNITS) {
-    reader.warnings.add('relativeLayout');
-    return null;
-  }
+  const clipPathUnits = oneOf(item.element.attributes.clipPathUnits, [BOX_UNITS]);
   // A clip path holds no groups, so its transform is handed down to its shapes.
   const scope = { ...item.scope, isClip: true, clipTransform: transformOf(reader, item) };
-  const node = makeNode('clipPath', {}, reader.drawChildren({ ...item, scope }));
+  const node = makeNode('clipPath', { clipPathUnits }, reader.drawChildren({ ...item, scope }));
   return { ...node, outerClip: linked(reader, item, 'clip-path', 'clipPath', buildClip) };
 }
 
@@ -29,7 +26,6 @@ function buildMask(reader, item) {
     maskContentUnits: unitsOf(element.attributes.maskContentUnits, USER_UNITS),
     maskType: style.own['mask-type'] === 'alpha' ? 'alpha' : undefined
   });
-  if (node.props.maskContentUnits === BOX_UNITS) reader.warnings.add('relativeLayout');
   const mask = { element, node, uses: [] };
   node.children = reader.drawChildren({ ...item, scope: { ...item.scope, mask, isCopy: false } });
   if (!node.props.maskType) reader.masks.set(element, mask);
@@ -53,10 +49,12 @@ export function withEffects(reader, item, node, offset) {
     if (mask) node.links.mask = mask;
     const filter = own.filter && linked(reader, item, 'filter', 'filter', buildFilter);
     if (filter) node.links.filter = filter;
-    // What is left as text is a list of CSS filter functions.
-    if (typeof own.filter === 'string') reader.warnings.add('filters');
+    // A string value is a list of CSS filter functions; `fallback` is a second url().
+    if (typeof own.filter === 'string' || own.filter?.fallback) reader.warnings.add('filters');
     if ((own['mix-blend-mode'] ?? 'normal') !== 'normal') reader.warnings.add('blendModes');
   }
+  // A string value is a CSS basic shape, such as circle().
+  if (typeof own['clip-path'] === 'string') reader.warnings.add('relativeLayout');
   const clip = own['clip-path'] && linked(reader, item, 'clip-path', 'clipPath', buildClip);
   const outermost = clip ? clipped(node, clip) : node;
   if (clipTransform || own.transform || offset) {

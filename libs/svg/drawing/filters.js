@@ -46,6 +46,10 @@ const PRIMITIVES = {
   }
 };
 
+/** Whether a primitive outputs colors other than those of its input. SourceAlpha is black. */
+const computesColors = ({ in: input, operator, mode = 'normal' }) =>
+  input === 'SourceAlpha' || operator === 'arithmetic' || mode !== 'normal';
+
 function buildPrimitive(reader, item, units) {
   const { name, attributes, children } = item.element;
   // What a filter does to a mask's colors is only transparency.
@@ -60,6 +64,8 @@ function buildPrimitive(reader, item, units) {
       ? 'sRGB'
       : undefined
   });
+  if (name === 'feGaussianBlur' || name === 'feDropShadow') reader.warnings.add('blurs');
+  if (computesColors(node.props)) warnings.add('filterColors');
   if (name === 'feFlood' || name === 'feDropShadow') applyOwnColor(reader, item, node, 'flood');
   if (name === 'feMerge') {
     node.children = children

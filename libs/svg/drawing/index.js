@@ -1,10 +1,11 @@
 import { toLength } from '../css/lengths.js';
-import { boundsOf } from './bounds.js';
+import { createBoundsReader, hasArea } from './bounds.js';
 import { applyColor, siteOf } from './colors.js';
 import { checkCopies } from './copies.js';
 import { effectsGroup } from './effects.js';
 import { makeNode } from './node.js';
-import { aspectOf, viewBoxOf, viewBoxText } from './viewport.js';
+import { getMeanScale } from './transform.js';
+import { aspectOf, frameTransform, viewBoxOf, viewBoxText } from './viewport.js';
 
 // What a browser gives an image that states no size.
 const DEFAULT_BOX = { x: 0, y: 0, width: 300, height: 150 };
@@ -13,6 +14,11 @@ const ELEMENTS_PER_STEP = 100;
 function statedSize({ attributes }) {
   const [width, height] = [attributes.width, attributes.height].map((text) => toLength(text));
   return width > 0 && height > 0 ? { x: 0, y: 0, width, height } : undefined;
+}
+
+function measureContent(nodes) {
+  const bounds = createBoundsReader({ includesStroke: true })(makeNode('g', {}, nodes));
+  return hasArea(bounds) ? bounds : DEFAULT_BOX;
 }
 
 function backgroundOf(reader, item, box) {
@@ -40,13 +46,13 @@ export function* readDrawing(reader) {
     if (step % ELEMENTS_PER_STEP === 0) yield Math.min(1, reader.itemCount / elements.length);
   }
 
-  const box = statedBox ?? boundsOf(nodes) ?? DEFAULT_BOX;
+  const box = statedBox ?? measureContent(nodes);
   return {
     width: (size ?? box).width,
     height: (size ?? box).height,
     viewBox: viewBoxText(box),
+    viewBoxScale: getMeanScale(frameTransform(root.attributes, size ?? box)),
     preserveAspectRatio: aspectOf(root.attributes),
-    definitions: reader.definitions,
     nodes: [...backgroundOf(reader, item, box), ...nodes],
     nodeCount: reader.nodeCount
   };

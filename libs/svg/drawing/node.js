@@ -10,6 +10,20 @@ export const makeNode = (tag, props = {}, children = null) => ({
   children
 });
 
+/** The number of `nodes` and their descendants. */
+export const countNodes = (nodes) =>
+  nodes.reduce((count, node) => count + 1 + countNodes(node.children ?? []), 0);
+
+/** The set of definitions that `node` or its descendants reference, directly or indirectly. */
+export function collectDefinitions(node, definitions = new Set()) {
+  for (const prop in node.links) {
+    const definition = node.links[prop];
+    if (!definitions.has(definition)) collectDefinitions(definition, definitions.add(definition));
+  }
+  node.children?.forEach((child) => collectDefinitions(child, definitions));
+  return definitions;
+}
+
 /** On a phone, react-native-svg crashes on keywords that it does not know, so each is checked. */
 export const oneOf = (value, choices) => (choices.includes(value) ? value : undefined);
 

@@ -61,6 +61,12 @@ function buildGradient(reader, item) {
     gradientUnits,
     gradientTransform: parseTransform(attributes.gradientTransform)
   };
+  // Native code has no focal radius, so the stops are moved outward to start at it.
+  const { fr: focalRadius } = placement(item, attributes, gradientUnits, { fr: '0' });
+  if (focalRadius > 0 && focalRadius < props.r) {
+    for (const stop of stops)
+      stop.props.offset += ((1 - stop.props.offset) * focalRadius) / props.r;
+  }
   return makeNode(element.name, props, stops);
 }
 

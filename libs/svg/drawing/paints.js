@@ -15,6 +15,8 @@ function applyPaint(reader, item, node, prop, paint, owner) {
   if (paint?.kind === 'link') {
     const server = paintServerAt(reader, paint.address, item.scope);
     if (!server) return applyPaint(reader, item, node, prop, paint.fallback, owner);
+    // A context paint server is positioned in the context element's coordinate system.
+    if (owner !== item) reader.warnings.add('relativeLayout');
     node.links[prop] = server;
     return 1;
   }
@@ -54,6 +56,7 @@ export function applyStroke(reader, item, node) {
   props.strokeWidth = strokeWidthOf(item);
   props.strokeLinecap = oneOf(inherited['stroke-linecap'], ['round', 'square']);
   props.strokeLinejoin = oneOf(inherited['stroke-linejoin'], ['round', 'bevel']);
+  props.vectorEffect = oneOf(item.style.own['vector-effect'], ['non-scaling-stroke']);
   const miterLimit = toLength(inherited['stroke-miterlimit']);
   if (miterLimit >= 1) props.strokeMiterlimit = miterLimit;
 

@@ -38,6 +38,9 @@ export function validPathData(data) {
   return text.slice(0, valid).trimEnd().replace(/,$/, '');
 }
 
+export const transformPathData = (data, matrix) =>
+  svgpath(validPathData(data)).matrix(matrix).toString();
+
 /** A path's segments as `{ command, points }`: its start, any control points, and its end. */
 export function segmentsOf(data) {
   const segments = [];

@@ -2,7 +2,7 @@
 // viewport, the mask or clip that it is part of, and the `use` or marked shape that it is a copy for.
 import { computeStyle, defaultBlack, initialStyle } from '../css/style.js';
 import { MAX_ELEMENTS, MAX_NESTING, MAX_PREVIEW_SHAPES, refusal } from '../limits.js';
-import { memoize } from '../memo.js';
+import { memoize } from '../../memoize.js';
 import { DRAWERS, meetsConditions } from './elements.js';
 
 function isWithin(element, ancestor) {
@@ -80,14 +80,16 @@ export class DrawingReader {
   }
 
   add(siblings, node) {
-    if (++this.nodeCount <= MAX_PREVIEW_SHAPES) siblings.push(node);
+    // A definition is never truncated, because the export can contain a copy of a mask.
+    if (++this.nodeCount <= MAX_PREVIEW_SHAPES || this.building.size > 0) siblings.push(node);
     else this.warnings.add('previewSize');
     return node;
   }
 
   define(node) {
-    node.id = this.definitions.length + 1;
-    return this.add(this.definitions, node);
+    this.nodeCount += 1;
+    node.id = this.definitions.push(node);
+    return node;
   }
 
   /**

@@ -89,7 +89,8 @@ function buildSpan(reader, item, line) {
       if (span) reader.add(node.children, span);
     }
   }
-  if (!hasLetters || scope.isClip) return node;
+  // A decoration is painted with the fill of the element that declares it.
+  if (!(hasLetters || node.props.textDecoration) || scope.isClip) return node;
 
   reader.warnings.add('text');
   const isShown = !isHidden(style);

@@ -25,6 +25,16 @@ function multiply(m, n) {
 
 export const compose = (...matrices) => matrices.reduce(multiply, undefined);
 
+/** The matrix that maps the unit square to a box. */
+export const getBoxMatrix = ({ x, y, width, height }) => [width, 0, 0, height, x, y];
+
+export const getMeanScale = ([a, b, c, d]) => Math.sqrt(Math.abs(a * d - b * c));
+
+export function invertMatrix([a, b, c, d, e, f]) {
+  const determinant = a * d - b * c;
+  return [d, -b, -c, a, c * f - d * e, b * e - a * f].map((value) => value / determinant);
+}
+
 const about = (x, y, matrix) => compose(translation(x, y), matrix, translation(-x, -y));
 
 const OPERATIONS = new Map(

@@ -1,5 +1,6 @@
 // A mask's colors are its transparency, and must outlast the recoloring of anything that it shares
 // with visible artwork: a class, an inherited fill, a gradient or a reused shape.
+import { collectDefinitions } from '../drawing/node.js';
 import { nodeMarkup } from '../preview.js';
 import { SVG_NAMESPACE } from '../xml/element.js';
 import { spellColor } from './spelling.js';
@@ -13,14 +14,6 @@ const RESET = {
   strokeDasharray: 'none'
 };
 
-function definitionsIn(node, found = new Set()) {
-  for (const definition of Object.values(node.links ?? {})) {
-    if (!found.has(definition)) definitionsIn(definition, found.add(definition));
-  }
-  node.children?.forEach((child) => definitionsIn(child, found));
-  return found;
-}
-
 /** Puts a self-contained copy in the mask's place. The original stays, renamed, for its ids' sake. */
 function copyEdits({ element, node }, sources) {
   const { start, attributes, valueStarts } = element;
@@ -29,7 +22,7 @@ function copyEdits({ element, node }, sources) {
   const isNeeded = (changes) => sources.some((hex) => changes[hex]);
   let copy;
   const writeCopy = () => {
-    const children = [...definitionsIn(node), ...node.children];
+    const children = [...collectDefinitions(node), ...node.children];
     return nodeMarkup({ ...node, id: null, props, children }, {}, idPrefix);
   };
   return [

@@ -79,6 +79,22 @@ test('check 9: a palette saved offline syncs on reconnect and reaches a second d
   await expect(shown(second, 'Night train')).toBeVisible();
 });
 
+test('signing out warns about changes that have not synced', async ({ page, context }) => {
+  await openApp(page);
+  await signUpThroughUi(page);
+  await openPalette(page, HEXES);
+  await context.setOffline(true);
+  await button(page, 'Save').click();
+  await expect(badge(page, 'Waiting to sync')).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+
+  await button(page, 'Sign out').click();
+
+  await expect(page.getByRole('dialog')).toContainText('1 change has not synced yet.');
+  await expectAccessible(page);
+});
+
 test('the forms say what is wrong, keep what was typed, and work from the keyboard', async ({
   page,
   context

@@ -27,6 +27,7 @@ export function buildApp({ logger, trustProxy = false, now = Date.now, ...option
   const app = Fastify({
     logger: logger && { ...logger, serializers },
     trustProxy,
+    frameworkErrors: answerError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     ajv: { customOptions: { coerceTypes: false, formats: FORMATS } }
   });

@@ -42,6 +42,13 @@ test('the server starts without the app’s dependencies', async () => {
 });
 
 test.each([
+  ['/unknown', 404, 'notFound'],
+  ['/%zz', 400, 'invalid']
+])('GET %s responds in the documented error format', async (url, status, code) => {
+  expect(await testServer().call('GET', url)).toMatchObject({ status, body: { code } });
+});
+
+test.each([
   ['TRUST_PROXY', 'true'],
   ['LOG_LEVEL', 'trace']
 ])('%s=%s is rejected by name', (name, value) => {

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { countUnreadableRecords, planRemoval } from '../../libs/records/index.js';
+import { createStore } from 'zustand/vanilla';
+import {
+  countUnreadableRecords,
+  createRecordStore,
+  planRemoval
+} from '../../libs/records/index.js';
 import { downloadKeptExport } from '../../network/keptExports.js';
 import { memoryStorage } from '../support/memoryStorage.js';
 import { ADA, BO, openStudio, syncInTurn } from './studio.js';
@@ -49,18 +54,41 @@ describe('unreadable rows', () => {
   });
 });
 
-test('a record from a partly stored page is still purged by its tombstone', async () => {
-  const { phone, tablet, harbor } = await openStudio();
-  const dawn = await phone.save({ title: 'Dawn' });
-  await phone.edit(planRemoval('palettes', harbor.id));
-  await phone.sync.run();
-  jest.spyOn(tablet.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O error'));
-  await tablet.sync.run();
+describe('a page whose new record was stored and whose purge failed', () => {
+  async function pullPartialPage() {
+    const { phone, tablet, harbor } = await openStudio();
+    const dawn = await phone.save({ title: 'Dawn' });
+    await phone.edit(planRemoval('palettes', harbor.id));
+    await phone.sync.run();
+    jest.spyOn(tablet.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O error'));
+    await tablet.sync.run();
+    return { phone, tablet, dawn };
+  }
 
-  await phone.edit(planRemoval('palettes', dawn.id));
-  await syncInTurn(phone, tablet);
+  test('the stored record is visible immediately', async () => {
+    const { tablet } = await pullPartialPage();
+    expect(tablet.titles()).toEqual(['Dawn', 'Harbor']);
+  });
 
-  expect((await tablet.restart()).titles()).toEqual([]);
+  test('the stored record is purged by a later tombstone', async () => {
+    const { phone, tablet, dawn } = await pullPartialPage();
+    await phone.edit(planRemoval('palettes', dawn.id));
+    await syncInTurn(phone, tablet);
+    expect((await tablet.restart()).titles()).toEqual([]);
+  });
+});
+
+test('after a failed load, a change sees the stored records', async () => {
+  const { phone, harbor } = await openStudio();
+  const store = createRecordStore({ storage: phone.storage, createStore });
+  jest.spyOn(phone.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+  await expect(store.load()).rejects.toMatchObject({ code: 'storageFailed' });
+  const plan = jest.fn(() => []);
+
+  await store.change(plan);
+
+  const [tables] = plan.mock.lastCall;
+  expect([...tables.palettes.keys()]).toEqual([harbor.id]);
 });
 
 test('an unreadable token is reported as an expired session', async () => {

@@ -29,7 +29,7 @@ function useLeaveWhenSignedIn() {
       if (!user || offersUpload) return;
       const { routes } = navigation.getState();
       navigation.pop(routes.filter(({ name }) => ACCOUNT_ROUTES.includes(name)).length);
-      flash(t('account.signedInAs', { email: user.email }));
+      flash(t('account.signedIn'));
     }, [navigation, offersUpload, t, user])
   );
 }

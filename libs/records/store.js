@@ -30,8 +30,9 @@ export function createRecordStore({ storage, createStore, newId }) {
     try {
       await writeRows(storage, writes, state.getState().unreadableKeys);
     } catch (cause) {
-      // Some of the writes may have been stored, so the next change reloads the tables.
+      // Some writes may have been stored. Reload now, so that the user sees them before editing.
       isLoaded = false;
+      await ensureLoaded();
       throwStorageError(cause);
     }
   }

@@ -1,32 +1,50 @@
-// Draws the first palettes that search finds for each word, to judge the library by eye:
-// node scripts/library/contactSheet.js sheet.html autumn ocean "art deco"
+// Renders the first palettes of each query to an HTML file, for visual review:
+// node scripts/library/contactSheet.js sheet.html autumn "art deco" moods:calm industries:tech
 import { readFileSync, writeFileSync } from 'node:fs';
-import { openLibrary } from '../../libs/search/index.js';
+import { createElement } from 'react';
+import { renderToStaticMarkup } from 'react-dom/server';
+import { TAG_KINDS, openLibrary } from '../../libs/search/index.js';
 
-const PALETTES = 20;
-const STYLE = `
+const PALETTE_COUNT = 20;
+const ASSET_URL = new URL('../../assets/library/library.smaltdb', import.meta.url);
+const STYLESHEET = `
   body { margin: 12px; font: 11px sans-serif; background: #eee; color: #222 }
-  h2 { margin: 8px 0 3px; font-size: 14px }
   section { display: grid; grid-template-columns: repeat(10, minmax(0, 1fr)); gap: 3px 10px }
+  h2 { grid-column: 1 / -1; margin: 8px 0 0; font-size: 14px }
   figure { margin: 0; overflow: hidden; white-space: nowrap }
-  figure div { display: flex; height: 52px; border-radius: 6px; overflow: hidden }
+  figure div { display: flex; height: 44px; border-radius: 6px; overflow: hidden }
   figure i { flex: 1 }`;
 
-const [file, ...words] = process.argv.slice(2);
-if (words.length === 0)
-  throw new Error('Give an HTML file to write, then the words to search for.');
-
-const asset = new URL('../../assets/library/library.smaltdb', import.meta.url);
-const library = await openLibrary(JSON.parse(readFileSync(asset, 'utf8')));
-
-function figure({ name, hexes }) {
-  const bands = hexes.map((hex) => `<i style="background:${hex}"></i>`).join('');
-  return `<figure><div>${bands}</div>${name}</figure>`;
+const [outputPath, ...queries] = process.argv.slice(2);
+if (queries.length === 0) {
+  throw new Error('Usage: node scripts/library/contactSheet.js <output.html> <text|kind:tag>...');
 }
 
-function section(text) {
-  const { matches, total } = library.search({ text, kind: 'palette', limit: PALETTES });
-  return `<h2>${text} (${total})</h2><section>${matches.map(figure).join('')}</section>`;
+const library = await openLibrary(JSON.parse(readFileSync(ASSET_URL, 'utf8')));
+
+function parseQuery(query) {
+  const [kind, tag] = query.split(':');
+  return tag && TAG_KINDS.includes(kind) ? { [kind]: [tag] } : { text: query };
 }
 
-writeFileSync(file, `<meta charset="utf-8"><style>${STYLE}</style>${words.map(section).join('')}`);
+function renderPalette({ name, hexes }) {
+  const bands = hexes.map((hex) => createElement('i', { style: { background: hex } }));
+  return createElement('figure', null, createElement('div', null, ...bands), name);
+}
+
+function renderSection(query) {
+  const { matches, total } = library.search({
+    ...parseQuery(query),
+    kind: 'palette',
+    limit: PALETTE_COUNT
+  });
+  const heading = createElement('h2', null, `${query} (${total})`);
+  return renderToStaticMarkup(
+    createElement('section', null, heading, ...matches.map(renderPalette))
+  );
+}
+
+writeFileSync(
+  outputPath,
+  `<meta charset="utf-8"><style>${STYLESHEET}</style>${queries.map(renderSection).join('')}`
+);

@@ -7,9 +7,13 @@ const MIN_COLOR_DELTA_E = 5;
 const DUPLICATE_DELTA_E = 4;
 // ΔE2000 divides a CIELAB lightness difference by at most 1.75, so a larger one cannot match.
 const MAX_LIGHTNESS_DELTA = 1.75 * DUPLICATE_DELTA_E;
+// Nor can a larger difference on a scaled OKLab color axis. Both limits skip most ΔE2000 calls.
+const MAX_AXIS_DELTA = 0.12;
 
 const areSimilar = (first, second) =>
   Math.abs(first.lab.l - second.lab.l) < MAX_LIGHTNESS_DELTA &&
+  Math.abs(first.point[1] - second.point[1]) < MAX_AXIS_DELTA &&
+  Math.abs(first.point[2] - second.point[2]) < MAX_AXIS_DELTA &&
   getDeltaE(first, second) < DUPLICATE_DELTA_E;
 
 const isCovered = (swatches, others) =>

@@ -36,6 +36,13 @@ export function getSquaredDistance(first, second) {
   return x * x + y * y + z * z;
 }
 
+/** The one of `colors` whose `point` is nearest to `point`. */
+export const findNearest = (colors, point) =>
+  minBy(colors, (color) => getSquaredDistance(color.point, point));
+
+/** A copy of `hexes`, highest chroma first. */
+export const sortByChroma = (hexes) => hexes.toSorted((a, b) => getSwatch(b).c - getSwatch(a).c);
+
 /** ΔE2000 between two swatches. */
 export const getDeltaE = ({ lab: p }, { lab: q }) => deltaE2000(p.l, p.a, p.b, q.l, q.a, q.b);
 

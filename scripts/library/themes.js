@@ -3,10 +3,16 @@ import { nameKey } from '../../libs/search/words.js';
 import { splitPhrases, readDataDirectory, splitWords } from './data.js';
 import { getPigment } from './pigments.js';
 
+const PREPOSITION_PATTERN = /\b(from|in|of|to) ~$/;
 const TAGS = new Set([...MOODS, ...STYLES, ...INDUSTRIES]);
 
-function readTheme(title, { about, nouns, ...looks }, patterns) {
-  const titled = (pattern) => pattern.replace('~', title);
+function parseTheme(title, { about, nouns, article, ...looks }, patterns) {
+  // `article` is for titles that need one after a preposition: "Back to the Caribbean".
+  const fillTitle = (pattern) =>
+    (article ? pattern.replace(PREPOSITION_PATTERN, `$1 ${article} ~`) : pattern).replace(
+      '~',
+      title
+    );
   const words = splitWords(about);
   return {
     id: nameKey(title),
@@ -15,10 +21,10 @@ function readTheme(title, { about, nouns, ...looks }, patterns) {
     aliases: words.filter((word) => !TAGS.has(word)),
     phrases: splitWords(nouns).map((noun) => `${title} ${noun}`),
     patterns: Object.fromEntries(
-      Object.entries(patterns).map(([tone, line]) => [tone, splitPhrases(line).map(titled)])
+      Object.entries(patterns).map(([tone, line]) => [tone, splitPhrases(line).map(fillTitle)])
     ),
     looks: Object.entries(looks).map(([name, ids]) => ({
-      name: titled(name),
+      name: fillTitle(name),
       pigments: splitWords(ids).map(getPigment)
     }))
   };
@@ -26,5 +32,5 @@ function readTheme(title, { about, nouns, ...looks }, patterns) {
 
 /** What generated palettes are about. docs/library.md describes the files. */
 export const THEMES = readDataDirectory('themes').flatMap(({ patterns, themes }) =>
-  Object.entries(themes).map(([title, theme]) => readTheme(title, theme, patterns))
+  Object.entries(themes).map(([title, theme]) => parseTheme(title, theme, patterns))
 );

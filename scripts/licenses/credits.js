@@ -15,7 +15,6 @@ export const DATA_CREDITS = [
     name: 'Color Names',
     license: 'MIT',
     url: 'https://github.com/meodai/color-names',
-    packageName: 'color-name-list',
     licensePath: 'color-name-list/LICENSE'
   },
   {
@@ -23,7 +22,6 @@ export const DATA_CREDITS = [
     name: 'A Dictionary of Color Combinations',
     license: 'MIT',
     url: 'https://github.com/mattdesl/dictionary-of-colour-combinations',
-    packageName: 'dictionary-of-colour-combinations',
     licensePath: 'dictionary-of-colour-combinations/LICENSE.md'
   },
   {
@@ -31,7 +29,6 @@ export const DATA_CREDITS = [
     name: 'thi.ng Color Palettes',
     license: 'Apache-2.0',
     url: 'https://thi.ng/color-palettes',
-    packageName: '@thi.ng/color-palettes',
     copyright: '© 2021 - 2025 Karsten Schmidt',
     licensePath: '@thi.ng/color-palettes/LICENSE'
   },
@@ -40,7 +37,6 @@ export const DATA_CREDITS = [
     name: 'ColorBrewer',
     license: 'Apache-2.0',
     url: 'https://colorbrewer2.org/',
-    packageName: 'colorbrewer',
     licensePath: 'colorbrewer/LICENSE.txt'
   },
   {
@@ -48,7 +44,6 @@ export const DATA_CREDITS = [
     name: 'CARTOColors',
     license: 'CC-BY-4.0',
     url: 'https://github.com/CartoDB/CartoColor',
-    packageName: 'cartocolor',
     // The package has no license file. CC BY 4.0, section 3(a)(1)(C), accepts the license's URI.
     notice:
       'CARTOColors is licensed under Creative Commons Attribution 4.0 International: ' +
@@ -60,7 +55,6 @@ export const DATA_CREDITS = [
     name: 'Chromotome',
     license: 'MIT',
     url: 'https://github.com/kgolid/chromotome',
-    packageName: 'chromotome',
     licensePath: 'chromotome/LICENSE'
   }
 ];

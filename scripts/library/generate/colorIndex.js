@@ -1,6 +1,6 @@
 import { memoize } from '../../../libs/memoize.js';
 import { nameKey } from '../../../libs/search/words.js';
-import { getSquaredDistance, getSwatch, minBy } from '../swatch.js';
+import { findNearest, getSquaredDistance, getSwatch } from '../swatch.js';
 
 const CELL_SIZE = 0.04;
 const CELL_OFFSETS = [0, 1].flatMap((x) => [0, 1].flatMap((y) => [0, 1].map((z) => [x, y, z])));
@@ -9,9 +9,6 @@ const CELL_OFFSETS = [0, 1].flatMap((x) => [0, 1].flatMap((y) => [0, 1].map((z) 
 const THEME_COLOR_RADIUS = 0.02;
 
 const getCellKey = ([x, y, z]) => x * 10000 + y * 100 + z;
-
-const findNearest = (colors, point) =>
-  minBy(colors, (color) => getSquaredDistance(color.point, point));
 
 /** A grid over the named colors. `snapColor(hex, theme)` returns the named color to use for `hex`. */
 export function createColorIndex(namedColors) {

@@ -10,7 +10,7 @@ const MIN_VIVID_CHROMA = 0.13;
 const MAX_HUE_DISTANCE = 28;
 const MAX_CHROMA_RATIO = 1.8;
 // How far a substitute may extend the look's lightness range: a pastel look gains no near-black.
-const LIGHTNESS_MARGIN = 0.1;
+const LIGHTNESS_MARGIN = 0.07;
 
 // The random offset added to a pigment's index before the look is truncated.
 const INDEX_JITTER = 5;

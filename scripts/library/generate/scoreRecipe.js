@@ -2,8 +2,8 @@ import { getMinDeltaE, mean, sum } from '../swatch.js';
 
 const WEIGHTS = { separation: 3, range: 2, evenness: 1, secondary: 0.6, fidelity: 1, novelty: 3 };
 
-// The ΔE2000 values at which the closest pair of colors scores 0 and 1.
-const SEPARATION_RANGE = [5, 11];
+// The closest pair of colors scores 0 at `min` ΔE2000, and 1 at `total` divided by the color count.
+const SEPARATION = { min: 5, total: 58, maxColorCount: 5 };
 // The CIELAB lightness range that leaves one pair usable as text and background.
 const READABLE_LIGHTNESS_RANGE = 55;
 // The largest lightness step that scores 1, as a multiple of the mean step.
@@ -28,10 +28,10 @@ function getJaccardDistance(recipe, other) {
 export function scoreRecipe(recipe, look, previousRecipes) {
   const lightnesses = sortLightnesses(recipe);
   const targetRange = Math.min(READABLE_LIGHTNESS_RANGE, getRange(sortLightnesses(look.pigments)));
-  const [minSeparation, maxSeparation] = SEPARATION_RANGE;
+  const targetDeltaE = SEPARATION.total / Math.min(recipe.length, SEPARATION.maxColorCount);
   const distances = previousRecipes.map((other) => getJaccardDistance(recipe, other));
   const scores = {
-    separation: (getMinDeltaE(recipe) - minSeparation) / (maxSeparation - minSeparation),
+    separation: (getMinDeltaE(recipe) - SEPARATION.min) / (targetDeltaE - SEPARATION.min),
     range: getRange(lightnesses) / targetRange,
     evenness: getEvenness(lightnesses),
     secondary: Number(recipe.includes(look.pigments[1])),

@@ -1,23 +1,21 @@
-// Names for palettes that have no theme, from the colors in them. Each list is best first.
-import { findNearestPigment, listPigments } from '../pigments.js';
+// Candidate names, best first, for palettes that have no theme.
+import { findColorTerm, listColorTerms } from './colorTerms.js';
 
 const COUNT_WORDS = ['', '', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight'];
 
-const listPairNames = (hexes) =>
-  listPigments(hexes).flatMap((first, at, pigments) =>
-    pigments.slice(at + 1).map((second) => `${first.title} and ${second.title}`)
-  );
-
 export function listBlendNames(hexes, nouns) {
-  const pairs = listPairNames(hexes);
-  const withNouns = (phrases) =>
-    phrases.flatMap((phrase) => nouns.map((noun) => `${phrase} ${noun}`));
-  const led = withNouns([listPigments(hexes)[0].title]);
-  return [...(hexes.length === 2 ? [...pairs, ...led] : [...led, ...pairs]), ...withNouns(pairs)];
+  const terms = listColorTerms(hexes);
+  const pairs = terms.flatMap((first, index) =>
+    terms.slice(index + 1).map((second) => `${first} and ${second}`)
+  );
+  const appendNouns = (phrase) => nouns.map((noun) => `${phrase} ${noun}`);
+  const singles = appendNouns(terms[0]);
+  const shortNames = hexes.length === 2 ? [...pairs, ...singles] : [...singles, ...pairs];
+  return [...shortNames, ...pairs.flatMap(appendNouns)];
 }
 
 export function listRampNames(hexes) {
-  const [from, to] = [hexes[0], hexes.at(-1)].map((hex) => findNearestPigment(hex).title);
+  const [from, to] = [findColorTerm(hexes[0]), findColorTerm(hexes.at(-1))];
   const count = COUNT_WORDS[hexes.length];
   return [
     `${from} to ${to}`,

@@ -1,8 +1,6 @@
-import { memoize } from '../../../libs/memoize.js';
 import { between } from '../../../libs/random/index.js';
-import { readData, splitWords } from '../data.js';
-import { getPigment } from '../pigments.js';
-import { getSquaredDistance, getSwatch, mean, minBy } from '../swatch.js';
+import { getSwatch, mean } from '../swatch.js';
+import { listColorTerms } from './colorTerms.js';
 
 // Thresholds on a palette's mean OKLCH lightness and chroma.
 const MIN_LIGHT_LIGHTNESS = 0.76;
@@ -13,14 +11,8 @@ const MIN_VIVID_CHROMA = 0.13;
 const RANK_RANGES = { phrase: [0, 1], pattern: [0.2, 3], color: [1.5, 4], fallback: [4, 5] };
 const NAMED_COLOR_COUNT = 2;
 
-const COLOR_TERMS = splitWords(readData('colorTerms.yaml')).map(getPigment);
-
-const findColorTerm = memoize((hex) => {
-  const { point } = getSwatch(hex);
-  return minBy(COLOR_TERMS, (term) => getSquaredDistance(term.point, point)).title;
-});
-
-function classifyTone(swatches) {
+function classifyTone(hexes) {
+  const swatches = hexes.map((hex) => getSwatch(hex));
   const lightness = mean(swatches, ({ l }) => l);
   if (lightness < MAX_DARK_LIGHTNESS) return 'dark';
   if (mean(swatches, ({ c }) => c) >= MIN_VIVID_CHROMA) return 'vivid';
@@ -29,9 +21,8 @@ function classifyTone(swatches) {
 
 /** Candidate names for a palette, best first. Each contains the theme's title, for search. */
 export function listThemedNames(theme, hexes, random) {
-  const swatches = hexes.map((hex) => getSwatch(hex)).sort((a, b) => b.c - a.c);
-  const colorTerms = swatches.slice(0, NAMED_COLOR_COUNT).map(({ hex }) => findColorTerm(hex));
-  const patterns = [...theme.patterns.any, ...(theme.patterns[classifyTone(swatches)] ?? [])];
+  const colorTerms = listColorTerms(hexes).slice(0, NAMED_COLOR_COUNT);
+  const patterns = [...theme.patterns.any, ...(theme.patterns[classifyTone(hexes)] ?? [])];
   const fillColor = (pattern) => colorTerms.map((term) => pattern.replace('*', term));
   const namesByKind = {
     phrase: theme.phrases,

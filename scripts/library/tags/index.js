@@ -47,7 +47,7 @@ function listColorWords(hexes) {
 const listModifiers = (traits) =>
   Object.entries(scoreModifiers(traits))
     .filter(([, score]) => score >= MIN_MODIFIER_SCORE)
-    .map(([word]) => word);
+    .flatMap(([phrase]) => wordsOf(phrase));
 
 /**
  * The moods, styles, industries and synonyms of a draft entry, each strongest first, and `fit`,
@@ -73,7 +73,7 @@ export function computeTags({ name, hexes, theme, look, words = [] }) {
     ...listColorWords(hexes),
     themeById.get(tagFields.moods[0]).aliases[0],
     ...(traits.isPalette ? listModifiers(traits) : []),
-    ...wordsOf(look?.name ?? '').filter((word) => themeById.has(word))
+    ...wordsOf(look?.name ?? '')
   ];
   return { ...tagFields, synonyms: [...new Set(synonyms)].filter((word) => !isFiller(word)) };
 }

@@ -115,11 +115,16 @@ export const scoreIndustryTags = (t, moods, styles) => ({
 
 // Synonyms for palettes that qualify another word in a query: "deep sea", "autumn wedding".
 export const scoreModifiers = (t) => ({
-  deep: much(t.deep) * little(t.pale),
+  deep: much(t.deep),
   pale: mostly(t.pale) * little(t.vivid),
   soft: mostly(t.pastel + t.dusty + t.pale / 2) * little(t.vivid) * little(t.deep),
   dusty: much(t.dusty) * little(t.vivid),
   bright: much(t.vivid) * little(t.deep),
+  'high contrast': ramp(t.span, 0.66, 0.8) * some(t.deep) * some(t.pale),
+  analogous: ramp(t.variety, 0.02, 0.06) * ramp(t.variety, 0.2, 0.1) * little(t.gray),
+  complementary:
+    ramp(t.twofoldAlignment, 0.7, 0.95) * ramp(t.variety, 0.3, 0.5) * little(t.gray / 2),
+  triadic: ramp(t.threefoldAlignment, 0.5, 0.8) * ramp(t.variety, 0.5, 0.66),
   spring: much(t.pastel) * some(t.green) * some(t.pink + t.purple) * little(t.deep),
   summer: much(t.vivid) * some(t.teal + t.blue / 2) * some(t.amber + t.pink) * little(t.deep),
   autumn: much(t.earth) * some(t.red + t.gold) * ramp(t.heat, -0.2, 0.3) * little(t.pink),

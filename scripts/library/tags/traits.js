@@ -73,8 +73,14 @@ export function computeTraits(hexes) {
   const swatches = hexes.map((hex) => getSwatch(hex));
   const lightnesses = swatches.map(({ l }) => l);
   const chroma = sum(swatches, ({ c }) => c);
-  const pull = (turn) => sum(swatches, ({ c, h }) => c * cosine(h - turn));
-  traits.variety = (chroma - Math.hypot(pull(0), pull(90))) / (chroma + CHROMA_FLOOR);
+  // Near 1 if the hues fall on `order` evenly spaced points of the hue circle.
+  function getHueAlignment(order) {
+    const project = (phase) => sum(swatches, ({ c, h }) => c * cosine(order * h - phase));
+    return Math.hypot(project(0), project(90)) / Math.max(chroma, Number.EPSILON);
+  }
+  traits.variety = (chroma * (1 - getHueAlignment(1))) / (chroma + CHROMA_FLOOR);
+  traits.twofoldAlignment = getHueAlignment(2);
+  traits.threefoldAlignment = getHueAlignment(3);
   traits.span = Math.max(...lightnesses) - Math.min(...lightnesses);
   traits.isPalette = hexes.length > 1;
   return traits;

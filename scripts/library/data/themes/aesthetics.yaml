@@ -25,7 +25,7 @@ themes:
     ~ Textiles: dusty-blue blush porcelain mustard storm
     ~ Cottage: brick snow denim oat spruce
   Industrial:
-    about: serious neutral construction factory warehouse machine loft
+    about: serious neutral construction factory warehouse machine loft manufacturing mining
     nouns: Loft Beam Estate Works
     ~ Rust: graphite rust ash onyx pebble
     ~ Safety: gunmetal sunflower silver black pewter
@@ -43,7 +43,7 @@ themes:
     ~ Wall: olive rust onyx stone umber
     ~ Denim: storm mustard espresso greige oxblood
   Punk:
-    about: bold energetic entertainment rebel zine anarchy riot
+    about: bold energetic entertainment rebel zine anarchy riot edgy
     nouns: Zine Jacket Anthem Flyer
     ~ Single: hot-pink black neon-yellow white graphite
     ~ Tartan: red onyx sunflower silver cobalt
@@ -55,7 +55,7 @@ themes:
     ~ Tie: navy cranberry cream forest camel
     ~ Summer: salmon baby-blue butter sapphire ivory
   Nautical:
-    about: cool travel sailor sailing marine maritime yacht anchor boat
+    about: cool travel sailor sailing marine maritime yacht anchor boat lighthouse
     nouns: Flags Knot Chart Stripe
     ~ Stripes: navy red white sand denim
     ~ Brass: prussian gold ivory chambray powder
@@ -67,7 +67,7 @@ themes:
     ~ Berries: rosewood moss blush parchment fern
     ~ Quilt: straw dusty-blue ivory matcha clay
   Academia:
-    about: vintage moody education scholarly library books book study literature
+    about: vintage moody education scholarly library books book study literature bookstore publishing wisdom
     nouns: Tweed Library Essay
     Dark ~: espresso oxblood hazel hunter parchment
     Light ~: oat camel ivory taupe sepia
@@ -109,13 +109,13 @@ themes:
     ~ Pearl: glacier lilac petal mint silver
     ~ Prism: orchid cyan bubblegum moonlight iris
   Psychedelic:
-    about: vibrant playful trippy hippie groovy kaleidoscope
+    about: vibrant playful trippy hippie groovy kaleidoscope chaos
     nouns: Swirl Poster Garden
     ~ Rock: magenta orange purple chartreuse yellow
     ~ Dream: neon-purple acid-green hot-pink cyan indigo
     ~ Flowers: tangerine fuchsia teal sunflower grape
   Glam:
-    about: luxury beauty glamour glamorous glitter sparkle hollywood diva
+    about: luxury beauty glamour glamorous glitter sparkle hollywood diva sparkly shiny
     nouns: Sequins Mirror Premiere
     Old Hollywood ~: gold crimson black champagne garnet
     ~ Vanity: rose-gold onyx blush gold pearl
@@ -170,7 +170,7 @@ themes:
     ~ Quilt: cream brick denim wheat walnut
     French ~: linen dusty-blue driftwood ivory lichen
   City:
-    about: modern serious metropolis skyline downtown subway
+    about: modern serious metropolis skyline downtown subway chicago berlin seattle singapore
     nouns: Lights Blocks Commute
     ~ at Night: midnight amber iris gunmetal butter
     Glass ~: steel sky ink platinum marine

@@ -95,7 +95,7 @@ themes:
     nouns: Castle Cape Kiss
     Thirsty ~: crimson black oxblood red platinum
     ~ Ball: garnet aubergine brass onyx pearl
-    Pale ~: ash burgundy ink porcelain dusk
+    Pale ~: burgundy ash ink porcelain dusk
   Zombie:
     about: moody muted undead monster apocalypse rotten
     nouns: Walk Movie Horde
@@ -121,7 +121,7 @@ themes:
     ~ Ship: walnut petrol sand onyx brick
     ~ Island: teal wheat mahogany amber navy
   Teddy:
-    about: cozy kids bear puppy dog bunny plush
+    about: cozy kids bear puppy dog bunny plush rabbit
     nouns: Picnic Hug Bow
     Old ~: camel cream mocha latte chocolate
     Bedtime ~: toffee powder ivory tan denim
@@ -187,7 +187,7 @@ themes:
     ~ on the Plains: pewter ochre sand olive umber
     Painted ~: ash magenta marigold teal cream
   Swan:
-    about: elegant light swans dove heron
+    about: elegant light swans cygnet
     nouns: Feather Wing Glide
     Gliding ~: snow dusty-blue onyx tangerine mist
     ~ Ballet: pearl ballet silver white heather
@@ -216,3 +216,9 @@ themes:
     Gilded ~: ivory gold powder champagne white
     ~ in the Clouds: frost periwinkle petal white butter
     Marble ~: pearl greige dusty-blue blush taupe
+  Songbird:
+    about: natural cheerful bird birds robin cardinal finch kingfisher bluebird
+    nouns: Nest Feather Perch
+    Red-Breasted ~: persimmon driftwood duck-egg ivory bark
+    River ~: lagoon pumpkin marine cream moss
+    Golden ~: yellow onyx tan scarlet chalk

@@ -8,7 +8,7 @@ patterns:
   vivid: ~ Remix
 themes:
   Art Deco:
-    about: luxury elegant vintage gatsby twenties 1920s 20s
+    about: luxury elegant vintage gatsby twenties 1920s 20s thirties 1930s 30s
     nouns: Lobby Fan Cinema
     ~ Ballroom: gold black emerald champagne pine
     ~ Hotel: peacock blush brass ivory ink
@@ -116,7 +116,7 @@ themes:
     ~ Sea: sky seafoam periwinkle frost chambray
     ~ Hills: pistachio powder straw ivory heather
   Graffiti:
-    about: bold vibrant energetic spray mural hiphop skate skateboard
+    about: bold vibrant energetic spray mural hiphop skate skateboard rap
     nouns: Wall Tag Alley
     Fresh ~: hot-pink lime cyan onyx yellow
     ~ Train: orange violet silver black turquoise
@@ -128,7 +128,7 @@ themes:
     Roller ~: tangerine hot-pink sunflower grape cream
     ~ Mirrors: silver violet neon-pink black periwinkle
   Noir:
-    about: dark monochrome mysterious detective crime thriller
+    about: dark monochrome mysterious detective crime thriller forties 1940s 40s
     nouns: Alley Detective Blinds
     Classic Film ~: black smoke platinum charcoal ash
     ~ Lipstick: onyx cherry pewter chalk oxblood
@@ -145,3 +145,10 @@ themes:
     ~ Embroidery: red navy cream leaf marigold
     Painted ~ Chest: teal brick mustard parchment espresso
     ~ Flowers: rose forest tomato vanilla denim
+  Portrait:
+    about: beauty neutral skin tones complexion foundation
+    nouns: Sitting Session Studio
+    Skin Tones for a ~: tan cocoa peach toffee espresso champagne
+    ~ in Deep Tones: chestnut espresso clay cocoa camel
+    ~ in Medium Tones: camel latte mocha clay champagne
+    ~ in Fair Tones: peach seashell rose-gold latte clay

@@ -52,7 +52,7 @@ themes:
     Wildflower ~: marigold cream sage ochre umber
     Milk and ~ Toast: wheat ivory gold caramel linen
   Candy:
-    about: playful vibrant kids food sweets sweet sugar lollipop gummy jellybean
+    about: playful vibrant kids food sweets sweet sugar lollipop gummy jellybean licorice
     nouns: Jar Wrapper Stripe Necklace
     Penny ~: hot-pink aqua lemon orchid tangerine
     Spun ~: cotton-candy baby-blue lavender petal bubblegum
@@ -65,7 +65,7 @@ themes:
     Blue ~: sky pink white orchid glacier
     ~ Jar: pink primrose spearmint wisteria watermelon
   Ice Cream:
-    about: playful pastel food gelato sorbet sundae sherbet icecream popsicle
+    about: playful pastel food gelato sorbet sundae sherbet icecream popsicle milkshake
     nouns: Truck Cone Parlor
     Neapolitan ~: pink vanilla cocoa ballet tan
     Three Scoops of ~: mint peony butter lavender wheat
@@ -83,7 +83,7 @@ themes:
     Raspberry ~: rose cream celadon raspberry latte
     Violet ~: lilac duck-egg ivory gold mauve
   Bakery:
-    about: cozy warm food bread toast cookie cookies croissant biscuit baking wheat
+    about: cozy warm food bread toast cookie cookies croissant biscuit baking wheat pretzel sandwich
     nouns: Window Basket Apron
     Village ~: wheat toffee cream chestnut tan
     French ~: caramel dusty-blue ivory honey navy
@@ -113,7 +113,7 @@ themes:
     ~ on Ice: straw hunter cream brass onyx
     Blushing ~: blush champagne rose-gold pearl taupe
   Cocktail:
-    about: playful hospitality cocktails bar drinks spritz martini
+    about: playful hospitality cocktails bar drinks spritz martini gin vodka tequila
     nouns: Hour Shaker Lounge
     Bitter Orange ~: persimmon apricot cherry cream peacock
     Beach ~: turquoise mango flamingo lime ivory
@@ -149,13 +149,13 @@ themes:
     Double Cheese ~: marigold chocolate tomato wheat leaf
     Gourmet ~: mustard charcoal brick oat avocado
   Breakfast:
-    about: cheerful warm food brunch eggs pancakes cereal
+    about: cheerful warm food brunch eggs pancakes cereal bacon waffle
     nouns: Tray Table Club
     Sunny-Side ~: sunflower white toffee brick powder
     Pancake ~: honey cream indigo cognac butter
     ~ in Bed: apricot linen mocha strawberry ivory
   Salad:
-    about: fresh natural food health vegetable vegetables vegan veggie vegetarian healthy
+    about: fresh natural food health vegetable vegetables vegan veggie vegetarian healthy cucumber broccoli spinach lettuce
     nouns: Bowl Days Bar
     Green ~: apple sprout leaf ivory forest
     Garden ~: grass tomato primrose dew tangerine
@@ -226,3 +226,9 @@ themes:
     ~ and Basil: tomato leaf ivory brick forest
     Heirloom ~ Mix: poppy marigold avocado maroon cream
     Slow-Roasted ~: paprika olive wheat oxblood persimmon
+  Seafood:
+    about: fresh food lobster crab shrimp oysters
+    nouns: Platter Shack Boil
+    Steamed ~: tomato navy ivory lemon powder
+    ~ on Ice: salmon glacier snow slate coral
+    Dockside ~: vermilion sand teal cream walnut

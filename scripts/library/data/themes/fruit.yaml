@@ -1,5 +1,5 @@
 patterns:
-  any: ~ Season, ~ Stand, ~ Crate, ~ Basket, ~ Sorbet, ~ Market, ~ Stall, ~ Slice, ~ Tart, ~ Bowl,
+  any: ~ Harvest, ~ Stand, ~ Crate, ~ Basket, ~ Sorbet, ~ Market, ~ Stall, ~ Slice, ~ Tart, ~ Bowl,
     ~ Label, ~ Sticker, ~ Print, ~ Study, ~ Still Life, ~ Pickers, ~ Parfait, ~ Spritz, ~ Sampler,
     ~ Platter, ~ Recipe, ~ Sketch, Ripe ~, Sweet ~, Homegrown ~, Hint of ~, Taste of ~, Painted ~
   light: ~ Mousse, ~ Fizz
@@ -43,7 +43,7 @@ themes:
     Dark ~: garnet wine rose espresso cream
     ~ Sundae: red pink ivory aqua crimson
   Berry:
-    about: jewel food berries raspberry blackberry
+    about: jewel food berries raspberry blackberry jam
     nouns: Patch Crumble Bramble
     Mixed ~ Bowl: raspberry indigo berry pink aubergine
     ~ Yogurt: mulberry ballet orchid pearl wine
@@ -109,7 +109,7 @@ themes:
     Spiced ~ Pie: burnt-orange vanilla cinnamon ginger chocolate
     Heirloom ~: apricot eucalyptus linen rust juniper
   Raspberry:
-    about: romantic bold food raspberries rhubarb
+    about: romantic bold food raspberries rhubarb lychee
     nouns: Cane Coulis Swirl
     Just-Picked ~: raspberry pink wine fern petal
     ~ and Chocolate: raspberry chocolate cream rose berry

@@ -2,13 +2,13 @@ patterns:
   any: ~ Table, ~ Card, ~ Ribbon, ~ Wishes, ~ Garland, ~ Treats, ~ Gathering, ~ Spirit, ~ Window,
     ~ Greetings, ~ Invitation, ~ Banner, ~ Keepsake, ~ Supper, ~ Traditions, ~ Memories, ~ Market,
     ~ Decorations, ~ Postcard, ~ Poster, ~ Album, ~ Visit, ~ Kitchen, ~ Doorway, ~ Stories,
-    ~ at Home, Home for ~, ~ in *
+    ~ at Home, ~ Centerpiece, ~ in *
   light: ~ Morning
   dark: ~ Evening, ~ by Candlelight
   vivid: ~ Parade, ~ Cheer
 themes:
   Christmas:
-    about: cozy cheerful xmas noel yule santa merry december holiday
+    about: cozy cheerful xmas noel yule santa merry december holiday mistletoe
     nouns: Eve Carol Stocking Market Wreath Cracker
     Classic ~: cherry holly ivory gold forest
     ~ Tree Lights: forest crimson honey leaf garnet cream
@@ -105,3 +105,15 @@ themes:
     ~ Marigolds: marigold magenta onyx orange purple
     ~ Banners: hot-pink turquoise yellow grape tangerine
     ~ Sugar Skulls: fuchsia ivory black lagoon amber
+  Kwanzaa:
+    about: bold warm kinara juneteenth
+    nouns: Candles Feast Cloth
+    Seven Days of ~: red kelly black sunflower cream
+    ~ Harvest: holly paprika marigold espresso wheat
+    Woven ~: marigold crimson emerald onyx orange
+  Oktoberfest:
+    about: cheerful hospitality bavaria germany german munich
+    nouns: Stein Tent Band
+    Bavarian ~: azure white amber navy toffee
+    ~ Dirndl: forest cranberry cream camel walnut
+    Golden ~: honey cerulean ivory cognac moss

@@ -24,7 +24,7 @@ themes:
     ~ Raincoat: sunflower graphite butter silver white
     ~ Kitchen: primrose marigold ivory sky honey
   Green:
-    about: natural fresh greens verdant
+    about: natural fresh greens verdant envy
     Shades of ~: leaf sprout forest apple holly
     Cool ~ Shade: jade mint pine emerald dew
     ~ Fingers: fern pistachio cream ivy tan
@@ -57,7 +57,7 @@ themes:
     ~ and White: black white ash onyx platinum
     Little ~ Dress: onyx champagne black taupe cherry
   White:
-    about: light minimal whites ivory
+    about: light minimal whites ivory innocence purity
     Shades of ~: white linen platinum ivory greige
     ~ Sheets: snow ice fog white steel
     ~ Gallery Walls: chalk bone white tan charcoal
@@ -172,7 +172,7 @@ themes:
     ~ Lido: aqua flamingo ivory teal butter
     ~ Glassware: aqua seafoam marine snow cerulean
   Cream:
-    about: light neutral ivory eggshell
+    about: light neutral ivory eggshell off white
     Shades of ~: cream sand ivory wheat hazel
     ~ Knitwear: cream latte blush mocha ivory
     ~ Shutters: cream sage tan chalk spruce

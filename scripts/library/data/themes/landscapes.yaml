@@ -28,7 +28,7 @@ themes:
     Empty ~: oat duck-egg ivory dusty-blue driftwood
     Surf ~: cerulean wheat glacier mango marine
   Forest:
-    about: natural earthy environment woods woodland trees tree evergreen
+    about: natural earthy environment woods woodland trees tree evergreen oregon
     nouns: Trail Canopy Clearing Walk Cabin
     Old-Growth ~: forest fern hunter lichen walnut
     Mossy ~ Floor: moss bark matcha ivy tan
@@ -41,7 +41,7 @@ themes:
     ~ Wide Open: grass sky sand ivy ice
     ~ Up Close: moss ochre sage bark oat
   Jungle:
-    about: natural bold rainforest amazon lush vines
+    about: natural bold rainforest amazon lush vines snake monkey
     nouns: Canopy Vines River Trek
     Thick ~: holly lime hunter grass pine
     ~ Birds: emerald mango scarlet forest apple
@@ -59,7 +59,7 @@ themes:
     ~ Palms: jade vanilla turquoise ivy toffee
     ~ Sundown: coral teal peach prussian mango
   Desert:
-    about: warm earthy dune dunes sahara arid mojave
+    about: warm earthy dune dunes sahara arid mojave drought nevada
     nouns: Road Mirage Bloom Wind Camp
     ~ Dunes: sand terracotta camel cream sienna
     ~ Scrub: clay sage oat ochre umber
@@ -72,7 +72,7 @@ themes:
     Slot ~: persimmon mulberry peach aubergine copper
     ~ River: terracotta teal tan chestnut powder
   Mountain:
-    about: cool natural travel mountains alpine peak alps summit
+    about: cool natural travel mountains alpine peak alps summit switzerland austria colorado himalaya nepal
     nouns: Pass Ridge Hut Trail
     Distant ~: slate dusty-blue snow gunmetal fog
     ~ Pines: spruce stone powder pine chalk
@@ -102,13 +102,13 @@ themes:
     Pool ~ Ripples: aqua cyan frost lagoon white
     Dark ~: prussian teal powder midnight denim
   Reef:
-    about: vibrant playful underwater snorkel aquarium fish diving
+    about: vibrant playful underwater snorkel aquarium fish diving octopus seahorse starfish
     nouns: Dive Fish Garden
     Living ~: coral turquoise peach marine aqua
     ~ Shoal: yellow azure orange sapphire glacier
     ~ Anemones: orchid lagoon salmon indigo seafoam
   Abyss:
-    about: dark mysterious cool depths trench bioluminescent jellyfish
+    about: dark mysterious cool deep sea ocean depths trench bioluminescent jellyfish
     nouns: Dive Glow Current
     Silent ~: midnight petrol marine black teal
     Glowing ~: prussian neon-cyan midnight lagoon iris
@@ -126,25 +126,25 @@ themes:
     Sleeping ~: charcoal rust ash onyx ginger
     ~ Glow: scarlet aubergine orange oxblood primrose
   Savanna:
-    about: warm earthy travel safari savannah africa african serengeti kenya
+    about: warm earthy travel safari savannah africa african serengeti kenya zoo zebra
     nouns: Grass Trek Herd
     ~ Plains: wheat olive ochre umber cream
     ~ Sundown: burnt-orange amber espresso maroon sand
     ~ Camp: khaki army bone cognac bark
   Swamp:
-    about: moody earthy marsh bog bayou wetland
+    about: moody earthy marsh bog bayou wetland goblin troll crocodile
     nouns: Reeds Water Lantern
     Cypress ~: army avocado hunter khaki bark
     ~ Mist: juniper lichen umber olive onyx
     ~ Fireflies: moss citron pine black hazel
   Garden:
-    about: fresh natural gardening backyard greenhouse allotment
+    about: fresh natural gardening backyard greenhouse allotment landscaping
     nouns: Gate Path Party Shed
     Cottage ~ Border: fern peony sprout wisteria cream
     Kitchen ~: leaf tomato pistachio walnut primrose
     Walled ~: ivy terracotta sage linen rose
   Farm:
-    about: natural earthy food agriculture barn rural orchard
+    about: natural earthy food agriculture barn rural orchard cow sheep pig
     nouns: Gate Stand Track
     Family ~: brick wheat fern ivory walnut
     ~ Fields: grass honey umber sky straw
@@ -198,8 +198,14 @@ themes:
     ~ in Flower: straw mauve matcha sienna ivory
     ~ Thunderhead: ochre storm khaki fog army
   Woodland:
-    about: natural cozy woods grove glade acorn
+    about: natural cozy woods grove glade acorn birch willow
     nouns: Path Floor Clearing
     Ancient ~: moss bark lichen forest tan
     Bluebell ~: fern periwinkle sprout walnut iris
     ~ Toadstools: olive brick cream umber ochre
+  Earth:
+    about: earthy natural environment tones terra land world globe
+    nouns: Pigments Strata Furrows
+    Bare ~: sienna walnut ochre sand olive
+    Living ~: moss umber tan denim bone
+    ~ from Orbit: cerulean leaf wheat snow navy

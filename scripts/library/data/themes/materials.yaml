@@ -55,7 +55,7 @@ themes:
     Club ~: oxblood toffee hunter brass onyx
     Stitched ~: caramel navy cream chestnut taupe
   Denim:
-    about: cool fashion jeans indigo chambray
+    about: cool fashion jeans indigo chambray casual
     nouns: Jacket Patch Pocket
     Washed ~ Layers: denim powder navy chambray chalk
     Raw ~: navy ginger denim bone ink

@@ -1,7 +1,7 @@
 patterns:
   any: ~ Mood, ~ Days, ~ Moment, ~ Thoughts, ~ Notes, ~ Spirit, ~ Streak, ~ Story, ~ Chapter,
     ~ Melody, ~ Verse, ~ Scene, ~ Sketch, ~ Portrait, ~ Postcard, ~ Letters, ~ Interlude, ~ Echo,
-    ~ Outlook, ~ Weekend, ~ Corner, ~ Journal, ~ Refrain, ~ Impression, ~ Gesture, Something ~, ~ *
+    ~ Outlook, ~ Weekend, ~ Corner, ~ Journal, ~ Refrain, ~ Impression, ~ Gesture, ~ Musings, ~ *
   light: ~ Morning, ~ Sunday
   dark: ~ Evening, ~ Hours
   vivid: ~ Anthem
@@ -40,7 +40,7 @@ themes:
     ~ and Clear: seafoam cerulean frost jade petrol
     ~ Steel: steel powder snow denim gunmetal
   Cheerful:
-    about: vibrant joyful upbeat cheery optimistic friendly
+    about: vibrant joyful upbeat cheery optimistic friendly friend friends friendship
     nouns: Kitchen Hello Tune Bunch Porch
     ~ Company: sunflower coral turquoise cream azure
     ~ Blooms: flamingo yellow apple peach ivory
@@ -53,7 +53,7 @@ themes:
     ~ Little Things: primrose pink aqua apricot orchid
     ~ Sunshine: yellow orange sky butter coral
   Energetic:
-    about: vibrant sports energy dynamic active lively exciting
+    about: vibrant sports energy dynamic active lively exciting excited
     nouns: Pulse Sprint Beat Spark Rush
     ~ Start: orange yellow blue scarlet navy
     ~ Rhythm: hot-pink chartreuse violet cyan onyx
@@ -65,7 +65,7 @@ themes:
     ~ Pop: bubblegum lime azure lemon violet
     ~ Stripes: tangerine pink jade butter cobalt
   Romantic:
-    about: beauty romance tender darling amour date
+    about: beauty romance tender darling amour date honeymoon prom
     nouns: Letter Dinner Getaway Gesture Waltz
     Hopeless ~: rose blush burgundy seashell rosewood
     ~ Roses: peony raspberry petal sage wine
@@ -111,7 +111,7 @@ themes:
     ~ Splash: aqua mint snow sky teal
     Market ~: spearmint coral dew primrose emerald
   Clean:
-    about: fresh minimal light pure clear hygiene soap laundry
+    about: fresh minimal light pure clear hygiene soap laundry cleaning
     nouns: Sheets Lines Start
     Squeaky ~: sky white ice cerulean platinum
     ~ Kitchen: mint snow verdigris mist gunmetal
@@ -124,7 +124,7 @@ themes:
     ~ Silk: mauve aubergine pearl rose-gold mushroom
     ~ Address: pine bone brass onyx eucalyptus
   Bold:
-    about: vibrant modern strong daring striking loud brave confident
+    about: vibrant modern strong daring striking loud brave confident courage
     nouns: Move Type Statement Stroke Idea
     Big and ~: red sunflower black cobalt white
     ~ Print: fuchsia orange indigo yellow chalk
@@ -168,7 +168,7 @@ themes:
     ~ Violets: heather storm silver dusk charcoal
     ~ Monday: pewter steel platinum graphite juniper
   Angry:
-    about: bold dark anger rage fury fierce danger aggressive
+    about: bold dark anger rage fury fierce danger aggressive hate war hell pain devil demon
     nouns: Words Sky Sparks
     ~ Outburst: red black vermilion oxblood crimson
     ~ Hornet: scarlet onyx marigold garnet smoke
@@ -210,7 +210,7 @@ themes:
     ~ Trail: moss rust sand pine amber
     Running ~: magenta lime orange indigo turquoise
   Spooky:
-    about: mysterious dark creepy eerie haunted ghost scary
+    about: mysterious dark creepy eerie haunted ghost scary fear nightmare
     nouns: House Tale Attic Woods
     ~ Fog: juniper onyx lichen dusk mist
     ~ Season: grape pumpkin black pear smoke
@@ -269,3 +269,15 @@ themes:
     Blazing ~: scarlet orange yellow garnet vermilion
     ~ Tropics: hot-pink tangerine red mango wine
     ~ Coals: vermilion black amber crimson butter
+  Anxious:
+    about: moody anxiety panic stress nervous tension
+    nouns: Wait Pulse Night
+    ~ Static: citron charcoal dusk ash vermilion
+    ~ Waiting Room: lichen storm maroon fog onyx
+    ~ and Awake: heather ink pear slate bone
+  Lazy:
+    about: calm muted sleepy tired drowsy slow
+    nouns: Hammock River Brunch
+    ~ Afternoon: straw duck-egg linen latte steel
+    ~ Lie-In: powder oat ivory mauve taupe
+    ~ Summer: peach sage cream chambray hazel

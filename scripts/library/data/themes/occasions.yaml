@@ -36,7 +36,7 @@ themes:
     House ~: fuchsia electric-blue nightshade neon-yellow neon-purple
     Pool ~: aqua flamingo lemon azure white
   Baby:
-    about: calm pastel kids newborn infant shower lullaby
+    about: calm pastel kids newborn infant shower lullaby baptism christening
     nouns: Blanket Booties Steps Shower
     Hello ~: baby-blue ballet butter mint ivory
     ~ Boy: baby-blue powder snow chambray vanilla

@@ -50,6 +50,7 @@ themes:
     ~ in Bloom: blue fuchsia snow powder navy
     Sundown in ~: peach denim seashell mango marine
   Mediterranean:
+    article: the
     about: warm fresh travel riviera spain spanish ibiza
     nouns: Coast Terrace Table
     ~ Village: cerulean terracotta ivory olive sand
@@ -86,7 +87,7 @@ themes:
     Palaces of ~: salmon terracotta cream gold teal
     Block Prints of ~: indigo brick mustard oat ivy
   Japan:
-    about: calm minimal travel japanese kyoto kimono asian
+    about: calm minimal travel japanese kyoto kimono asian samurai
     nouns: Temple Garden Paper
     Shrines of ~: vermilion onyx ivory gold spruce
     Spring in ~: ballet matcha chalk rosewood charcoal
@@ -116,6 +117,7 @@ themes:
     Waves of ~: lagoon marine vanilla coral aqua
     Old ~: tomato teal wheat fern espresso
   Caribbean:
+    article: the
     about: vibrant fresh travel bahamas jamaica reggae cruise
     nouns: Cove Porch Rhythm
     ~ Shallows: turquoise aqua ivory cerulean peach
@@ -182,7 +184,7 @@ themes:
     Pubs of ~: holly gold espresso cream maroon
     Coast of ~: emerald slate oat petrol pistachio
   Australia:
-    about: warm earthy travel outback australian sydney aussie
+    about: warm earthy travel outback australian sydney aussie koala kangaroo
     nouns: Outback Bush Surf
     Red Heart of ~: rust ochre sky mahogany sand
     Gum Trees of ~: eucalyptus sunflower bone clay army
@@ -235,3 +237,9 @@ themes:
     Wild ~: spruce glacier slate snow walnut
     Tundra of ~: rust mustard steel pine mist
     ~ in Midwinter: prussian ice peach chambray white
+  Dubai:
+    about: luxury warm travel emirates gulf arabia
+    nouns: Marina Skyline Creek
+    Towers of ~: gold marine ivory sky midnight
+    Dunes of ~: sand turquoise copper cream sepia
+    Old ~: amber burgundy parchment teal espresso

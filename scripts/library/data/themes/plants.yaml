@@ -1,5 +1,5 @@
 patterns:
-  any: ~ Study, ~ Season, ~ Sketch, ~ Walk, ~ Print, ~ Lane, ~ Corner, ~ Path, ~ Terrace,
+  any: ~ Study, ~ Bower, ~ Sketch, ~ Walk, ~ Print, ~ Lane, ~ Corner, ~ Path, ~ Terrace,
     ~ Courtyard, ~ Pattern, ~ Wallpaper, ~ Journal, ~ Notes, ~ Motif, ~ Arrangement, ~ Still Life,
     ~ Engraving, ~ Tapestry, ~ Windowsill, ~ Patch, ~ Cuttings, ~ Portrait, ~ Keepsake, ~ Vignette,
     ~ Embroidery, ~ in *

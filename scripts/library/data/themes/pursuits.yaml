@@ -14,13 +14,13 @@ themes:
     Slow ~: terracotta chambray parchment olive prussian
     Air ~: sky sapphire white scarlet fog
   Sports:
-    about: energetic bold sport sporty athletic team football soccer basketball tennis
+    about: energetic bold sport sporty athletic team football soccer basketball tennis baseball hockey boxing
     nouns: Day Jersey Arena Final
     Home Team ~: red navy white silver blue
     Court ~: orange onyx cobalt chalk sunflower
     Field ~: kelly chartreuse white navy forest
   Fitness:
-    about: energetic sports gym workout running training
+    about: energetic sports gym workout running training cycling bicycle
     nouns: Class Tracker Coach
     Peak ~: acid-green onyx graphite white teal
     Cardio ~: neon-orange ink watermelon platinum cyan
@@ -32,7 +32,7 @@ themes:
     Classic ~: forest tan cream silver onyx
     Endurance ~: baby-blue orange navy snow pewter
   Kids:
-    about: playful cheerful children child toys toy playground boy kindergarten
+    about: playful cheerful children child toys toy playground boy kindergarten daycare
     nouns: Corner Party Camp Room
     ~ at Play: poppy yellow azure apple white
     ~ Art Table: flamingo turquoise mango wisteria cream
@@ -62,7 +62,7 @@ themes:
     Physical ~: indigo cyan snow magenta slate
     Old ~ Textbook: petrol tomato parchment mustard verdigris
   Entertainment:
-    about: bold vibrant media show streaming television podcast
+    about: bold vibrant media show streaming television podcast tv radio
     nouns: Tonight Channel District Stage
     Live ~: magenta indigo mango nightshade cyan
     Prime-Time ~: red black gold snow grape
@@ -74,7 +74,7 @@ themes:
     Electronic ~: neon-purple neon-mint midnight hot-pink iris
     Acoustic ~: caramel petrol cream brick espresso
   Jazz:
-    about: entertainment moody retro blues soul saxophone lounge
+    about: entertainment moody retro blues soul saxophone lounge piano
     nouns: Cellar Trio Record
     Cool ~: marine onyx honey powder midnight
     Smoky ~: oxblood brass black dusk parchment
@@ -128,8 +128,14 @@ themes:
     Gentleman’s ~: hunter brass espresso bone cognac
     Tattooed ~: onyx tomato parchment teal mustard
   Pet:
-    about: playful cheerful pets vet dog cat kitten
+    about: playful cheerful pets vet dog cat kitten veterinary
     nouns: Shop Parade Bowl
     Happy ~: tangerine teal cream walnut sky
     Pampered ~: blush latte ivory verdigris cocoa
     Outdoor ~: grass caramel vanilla tomato navy
+  Casino:
+    about: entertainment luxury poker roulette vegas cards
+    nouns: Chips Table Marquee
+    ~ Felt: holly cherry black gold ivory
+    ~ Strip: fuchsia mango midnight violet butter
+    High-Stakes ~: crimson gold onyx champagne pine

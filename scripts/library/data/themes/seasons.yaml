@@ -7,7 +7,7 @@ patterns:
   dark: ~ Evening, ~ Shadows, End of ~
 themes:
   Spring:
-    about: fresh cheerful pastel springtime bloom april may renewal
+    about: fresh cheerful pastel springtime bloom april may renewal march
     nouns: Shoots Picnic Bouquet Awakening Showers
     ~ Blossom: pink sprout butter ballet apple
     ~ Meadow: apple primrose sprout baby-blue leaf ivory

@@ -38,7 +38,7 @@ themes:
     City at ~: ink amber indigo black steel
     Still of the ~: navy grape chambray nightshade moonlight
   Midnight:
-    about: dark mysterious elegant night late
+    about: dark mysterious elegant night late insomnia
     nouns: Train Garden Waltz
     Past ~: midnight indigo denim black periwinkle
     ~ Feast: navy plum gold nightshade dusk
@@ -50,7 +50,7 @@ themes:
     ~ Craters: ash platinum graphite chalk pewter
     Low Yellow ~: vanilla storm honey ink fog
   Star:
-    about: dreamy dark stars starry starlight celestial constellation astrology zodiac
+    about: dreamy dark stars starry starlight celestial constellation astrology zodiac comet meteor
     nouns: Chart Trail Cluster
     ~ Atlas: navy gold cream midnight denim
     Swirling ~ Field: cobalt yellow navy cornflower butter
@@ -62,7 +62,7 @@ themes:
     Distant ~: indigo magenta cyan nightshade violet
     ~ Clouds: grape teal wisteria black pink
   Space:
-    about: dark tech astronaut planet planets orbit rocket mars
+    about: dark tech astronaut planet planets orbit rocket mars saturn jupiter venus neptune mercury
     nouns: Station Walk Race
     Far Outer ~: midnight iris black sapphire platinum
     ~ Program: navy vermilion snow silver onyx
@@ -92,7 +92,7 @@ themes:
     ~ on Leaves: juniper mist eucalyptus slate pine
     Boots in the ~: slate sunflower powder navy platinum
   Storm:
-    about: moody dark stormy thunder lightning thunderstorm tempest hurricane
+    about: moody dark stormy thunder lightning thunderstorm tempest hurricane tornado
     nouns: Front Warning Cellar
     Gathering ~ Clouds: storm ink steel gunmetal fog
     Electric ~: indigo lemon dusk midnight moonlight
@@ -104,7 +104,7 @@ themes:
     ~ in the Pines: mist eucalyptus ash spruce celadon
     Early ~: pebble thistle pearl heather silver
   Snow:
-    about: cool light snowy snowflake blizzard snowfall ski
+    about: cool light snowy snowflake blizzard snowfall ski snowboard
     nouns: Day Globe Angel
     Fresh ~ Tracks: snow powder ice steel white
     ~ at Dusk: moonlight periwinkle fog snow dusk
@@ -199,3 +199,9 @@ themes:
     Glowing ~: magenta indigo cyan nightshade lilac
     Crab ~ Filaments: teal amber midnight rust glacier
     Rosette ~: orchid grape flamingo black periwinkle
+  Candlelight:
+    about: cozy warm candle candles lamplight
+    nouns: Supper Vigil Flicker
+    Soft ~: honey espresso vanilla amber chestnut
+    ~ and Claret: mango oxblood cream copper onyx
+    ~ in the Window: wheat navy apricot ivory cocoa

@@ -26,13 +26,13 @@ themes:
     ~ Lights: hot-pink lemon azure tangerine spearmint
     ~ Kites: orange turquoise sunflower orchid blue
   Muted:
-    about: calm dusty desaturated subdued faded understated
+    about: calm dusty desaturated subdued faded understated dull matte
     nouns: Tones Landscape Canvas Voices Wool
     ~ Meadow: sage dusty-rose bone steel driftwood
     ~ Clay: clay eucalyptus oat mauve slate
     ~ Harbor: dusty-blue khaki pebble heather juniper
   Earthy:
-    about: natural warm earth soil ground grounded mud dirt
+    about: natural warm earth tones soil ground grounded mud dirt
     nouns: Tones Pottery Weave Roots Kitchen
     ~ Ground: terracotta olive sand walnut ochre
     ~ Hillside: moss camel bone umber sage
@@ -66,7 +66,7 @@ themes:
     ~ Markers: acid-green neon-orange neon-pink neon-yellow cyan
     ~ Buzz: neon-green black neon-purple neon-yellow neon-mint
   Jewel:
-    about: luxury elegant jewels gem gems gemstone rich
+    about: luxury elegant jewels tones gem gems gemstone rich
     nouns: Box Tones Thief Case Velvet
     Crown ~ Tones: emerald ruby sapphire gold purple
     ~ Cabinet: peacock berry amber grape pine
@@ -107,7 +107,7 @@ themes:
     ~ Books: maroon tan spruce parchment sepia
     ~ China: dusty-blue cream khaki clay storm
   Luxury:
-    about: elegant luxurious luxe premium opulent expensive upscale exclusive
+    about: elegant luxurious luxe premium opulent expensive upscale exclusive wealth fancy
     nouns: Suite Label Watch Lounge Boutique
     Black Tie ~: gold black ivory bronze charcoal
     ~ Hotel: pine gold champagne hunter emerald
@@ -119,3 +119,9 @@ themes:
     ~ Materials: sage tan linen moss walnut
     ~ World: fern sand sky umber pistachio
     ~ Weave: oat hazel ivory lichen driftwood
+  Gradient:
+    about: modern ombre fade blend
+    nouns: Mesh Wash Backdrop
+    Sundown ~: coral mango magenta grape butter
+    Tidal ~: turquoise mint cerulean sapphire midnight
+    Orchid ~: violet pink orchid indigo petal

@@ -8,14 +8,14 @@ patterns:
   vivid: ~ Billboard
 themes:
   Tech:
-    about: modern cool technology software digital saas app computer ai
+    about: modern cool technology software digital saas app computer ai telecom geek
     nouns: Summit Stack Platform Lab
     ~ Product: blue midnight cyan snow steel
     ~ Keynote: violet ink spearmint moonlight iris
     ~ Terminal: onyx neon-mint gunmetal porcelain azure
     Friendly ~: iris coral frost navy periwinkle
   Startup:
-    about: modern tech energetic innovation pitch marketing agency creative
+    about: modern tech energetic innovation pitch marketing agency creative social blog
     nouns: Pitch Garage Demo
     ~ Landing Page: iris hot-pink snow midnight mango
     Scrappy ~: chartreuse onyx chalk violet ash
@@ -33,13 +33,13 @@ themes:
     Growth ~: pine jade chalk brass ink
     Mobile ~: midnight spearmint blue snow slate
   Corporate:
-    about: serious modern finance business professional office consulting trust trustworthy
+    about: serious modern finance business professional office consulting trust trustworthy loyalty success resume branding
     nouns: Report Lobby Deck Suit
     ~ Headquarters: sapphire steel snow navy azure
     ~ Strategy: petrol amber porcelain slate teal
     ~ Boardroom: charcoal crimson platinum pewter white
   Law:
-    about: serious elegant finance legal lawyer attorney justice government
+    about: serious elegant finance legal lawyer firm attorney justice government politics
     nouns: Firm Library Review
     ~ Chambers: navy brass ivory slate midnight
     ~ Books: oxblood tan parchment charcoal walnut
@@ -63,7 +63,7 @@ themes:
     Mindful ~: thistle eucalyptus pearl peach dusk
     Sunlit ~: apricot cream lichen honey spruce
   Spa:
-    about: calm wellness light massage bath sauna retreat
+    about: calm wellness light massage bath sauna retreat bathroom
     nouns: Day Robe Stones
     Mineral ~: duck-egg verdigris porcelain pebble juniper
     Bamboo ~: pistachio oat ivory fern driftwood
@@ -130,7 +130,7 @@ themes:
     Boutique ~: peacock clay linen brass charcoal
     Resort ~: sand verdigris ivory toffee petrol
   Cafe:
-    about: cozy hospitality food coffeehouse coffeeshop roastery
+    about: cozy hospitality food coffee shop coffeehouse coffeeshop roastery
     nouns: Awning Terrace Counter
     Corner ~: mocha cream pine caramel espresso
     Sidewalk ~: burgundy ivory tan onyx brass
@@ -201,3 +201,9 @@ themes:
     Commercial ~: sapphire sky white red silver
     Vintage ~: denim cream brick tan army
     Private ~: midnight champagne platinum cognac snow
+  Retail:
+    about: modern cheerful ecommerce shopping store sale marketplace
+    nouns: Window Bag Display
+    Weekend ~ Sale: scarlet sunflower white onyx fog
+    Online ~: blue tangerine snow navy mint
+    Boutique ~: clay pine linen blush charcoal

@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,8 +27,10 @@ const FONTS = {
   ...Ionicons.font
 };
 
-// Only reads from the device hold the splash screen, and one that fails does not stop the others.
-async function start(services) {
+SplashScreen.preventAutoHideAsync();
+
+// Only local reads delay the first screen. A step that rejects is reported and the others continue.
+async function startApp(services) {
   provideServices(services);
   const steps = [loadFonts(FONTS), startRecords(), startPro(), restoreDraft()];
   await Promise.all(steps.map((step) => step.catch(services.crashReports.report)));
@@ -35,17 +38,30 @@ async function start(services) {
 
 export default function App({ services }) {
   const [hasStarted, setStarted] = useState(false);
+  const [hasCrashed, setCrashed] = useState(false);
+
   useEffect(() => {
-    start(services).then(() => setStarted(true));
+    startApp(services).then(() => setStarted(true));
   }, [services]);
+
+  function handleNavigationReady() {
+    SplashScreen.hide();
+    warmLibrary();
+  }
+
+  function handleCrash(error) {
+    SplashScreen.hide();
+    setCrashed(true);
+    services.crashReports.report(error);
+  }
 
   if (!hasStarted) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <CrashBoundary onError={services.crashReports.report}>
-          <Navigation onReady={() => warmLibrary()} />
+        <CrashBoundary onError={handleCrash}>
+          <Navigation ignoresLaunchUrl={hasCrashed} onReady={handleNavigationReady} />
         </CrashBoundary>
         <FlashHost />
       </SafeAreaProvider>

@@ -74,6 +74,9 @@ const LINKING = {
   getPathFromState: () => '/'
 };
 
+// Used after a crash, which reopening the launch URL could repeat.
+const LINKING_WITHOUT_LAUNCH_URL = { ...LINKING, getInitialURL: () => null };
+
 const screenOptions = ({ route }) => ({
   header: renderHeader,
   title: i18n.t(`common.screens.${route.name}`)
@@ -94,7 +97,7 @@ function Tabs() {
   );
 }
 
-export default function Navigation({ onReady }) {
+export default function Navigation({ ignoresLaunchUrl, onReady }) {
   const { colors, isDark } = useTheme();
   const theme = useMemo(
     () => ({
@@ -108,7 +111,7 @@ export default function Navigation({ onReady }) {
   return (
     <NavigationContainer
       theme={theme}
-      linking={LINKING}
+      linking={ignoresLaunchUrl ? LINKING_WITHOUT_LAUNCH_URL : LINKING}
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >

@@ -4,6 +4,7 @@ import prettier from 'eslint-plugin-prettier/recommended';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { HERMES_LINT_RULES } from './scripts/hermesLintRules.js';
 
 const APP_FOLDERS = ['components', 'device', 'hooks', 'locales', 'network', 'scenes', 'screens'];
 const APP_FILES = ['App.js', 'Navigation.js', 'i18n.js', 'index.js'];
@@ -72,6 +73,7 @@ export default [
       ]
     }
   },
+  { ignores: NODE_FILES, rules: HERMES_LINT_RULES },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
   { files: ['{benchmarks,dev,e2e,scripts}/**'], languageOptions: { globals: globals.browser } },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } }

@@ -23,14 +23,22 @@ export function createRangeBitset(size, { from, to }) {
   return bitset.fill(~0, start >> 5, end >> 5);
 }
 
-/** Adds `other` to `target`, in place. */
-export function addAll(target, other) {
-  for (let word = target.length - 1; word >= 0; word--) target[word] |= other[word];
+export function isEmpty(bitset) {
+  for (let word = bitset.length - 1; word >= 0; word--) if (bitset[word] !== 0) return false;
+  return true;
 }
 
-export function getIntersection(first, second) {
-  const result = first.slice();
-  for (let word = result.length - 1; word >= 0; word--) result[word] &= second[word];
+/** The indexes of `bitset` that are also in at least one of `first` and `others`. */
+export function intersectWithAny(bitset, first, ...others) {
+  const result = new Int32Array(bitset.length);
+  const otherCount = others.length;
+  for (let word = bitset.length - 1; word >= 0; word--) {
+    const bits = bitset[word];
+    if (bits === 0) continue;
+    let union = first[word];
+    for (let index = 0; index < otherCount; index++) union |= others[index][word];
+    result[word] = bits & union;
+  }
   return result;
 }
 

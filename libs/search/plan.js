@@ -21,18 +21,17 @@ function filterEntries({ entries, vocabulary }, query) {
 }
 
 function planHexWord(index, text, allowed) {
-  const { matched, ranking } = matchHexWord(index, text, allowed);
+  const { matched, count, ranking } = matchHexWord(index, text, allowed);
   const nearest = index.rankByDistance(text.hex, getDifference(allowed, matched));
   return {
     total: countBits(allowed),
-    namedCount: countBits(matched),
+    namedCount: count,
     ranking: concatRankings(ranking, nearest)
   };
 }
 
 function planWords(index, text, hex, allowed) {
-  const { matched, ranking } = matchText(index, text, allowed);
-  const total = countBits(matched);
+  const { matched, count: total, ranking } = matchText(index, text, allowed);
   return {
     total,
     ranking: hex ? index.rankByDistance(hex, matched) : ranking,
@@ -49,7 +48,7 @@ function planRanking(index, query, text, fieldHex) {
   const total = countBits(allowed);
   if (hex) return { total, ranking: index.rankByDistance(hex, allowed) };
   if (!text.isBlank) return { total: 0, ranking: [].values() };
-  if (tagClauses.length > 0) return { total, ranking: rankByFit(tagClauses, allowed) };
+  if (tagClauses.length > 0) return { total, ranking: rankByFit(tagClauses, allowed, total) };
 
   const startRow = (Math.abs(query.day ?? 0) % FRONT_PAGE_COUNT) * FRONT_PAGE_SIZE;
   const ranking = rankByColumn(index.browseOrder, range, startRow);

@@ -1,7 +1,7 @@
 // A posting is an entry index with its fit for a word or tag. Each word or tag has one posting
 // list, sorted by descending fit. A span is the lists of consecutive words. A clause is an array of
 // spans, and an entry satisfies it with a posting in any of them.
-import { addAll, createBitset, getCapacity, getIntersection } from './bitset.js';
+import { createBitset, getCapacity, intersectWithAny, isEmpty } from './bitset.js';
 import { openNumberColumn } from './columns.js';
 import { DIGIT_OFFSET } from './format.js';
 
@@ -44,15 +44,21 @@ function getCachedBitset(span, size) {
 
 export const countPostings = (clause) => clause.reduce((sum, { from, to }) => sum + to - from, 0);
 
-/** The subset of the bitset `allowed` that satisfies `clause`. */
 function matchClause(allowed, clause) {
+  if (isEmpty(allowed)) return allowed;
   const size = getCapacity(allowed);
-  const union = createBitset(size);
+  const uncached = createBitset(size);
+  const cached = [];
   for (const span of clause) {
-    if (span.to - span.from < MIN_CACHED_SPAN) setSpanBits(union, span);
-    else addAll(union, getCachedBitset(span, size));
+    if (span.to - span.from < MIN_CACHED_SPAN) setSpanBits(uncached, span);
+    else cached.push(getCachedBitset(span, size));
   }
-  return getIntersection(allowed, union);
+  return intersectWithAny(allowed, uncached, ...cached);
 }
 
-export const matchClauses = (allowed, clauses) => clauses.reduce(matchClause, allowed);
+export const sortRarestFirst = (clauses) =>
+  [...clauses].sort((a, b) => countPostings(a) - countPostings(b));
+
+/** The subset of the bitset `allowed` that satisfies every clause. */
+export const matchClauses = (allowed, clauses) =>
+  sortRarestFirst(clauses).reduce(matchClause, allowed);

@@ -1,5 +1,9 @@
 import { countBits, getCapacity, listBits } from './bitset.js';
 import { DIGIT_OFFSET } from './format.js';
+import { sortRarestFirst } from './postings.js';
+
+// Bounds the postings read for a long query. The rarest clauses are the most specific.
+const MAX_SCORED_CLAUSES = 3;
 
 /** Queues a cursor under the score of its next posting, unless its list is exhausted. */
 function enqueueCursor(cursorsByScore, cursor) {
@@ -43,20 +47,21 @@ function readRun(cursor, candidates) {
 }
 
 /**
- * Yields `candidates`, which all satisfy each of at most 8 `clauses`, in descending order of their
- * lowest clause score, then of the sum of their clause scores.
+ * Yields the entries of the bitset `candidates` that satisfy `clauses`, in descending order of their
+ * lowest clause score, then of the sum of their clause scores. A sole candidate is not checked.
  *
  * All lists are read in step from the highest score down, and an entry is yielded once every clause
  * has produced it. A page therefore reads only the heads of the lists.
  */
-export function* rankByFit(clauses, candidates) {
-  let remainingCount = countBits(candidates);
-  if (remainingCount <= 1) return yield* listBits(candidates);
+export function* rankByFit(clauses, candidates, candidateCount = countBits(candidates)) {
+  if (candidateCount <= 1) return yield* listBits(candidates);
 
-  const cursorsByScore = createCursors(clauses);
-  const allClauseBits = (1 << clauses.length) - 1;
+  const scoredClauses = sortRarestFirst(clauses).slice(0, MAX_SCORED_CLAUSES);
+  const cursorsByScore = createCursors(scoredClauses);
+  const allClauseBits = (1 << scoredClauses.length) - 1;
   const seenClauseBits = new Uint8Array(getCapacity(candidates));
   const scoreSums = new Uint16Array(getCapacity(candidates));
+  let remainingCount = candidateCount;
 
   for (let score = cursorsByScore.length - 1; score >= 0 && remainingCount > 0; score--) {
     const completed = [];

@@ -1,8 +1,8 @@
 import { hexToLch } from '../color/perceptual.js';
-import { clearBit, getIntersection, hasBit } from './bitset.js';
-import { countPostings } from './postings.js';
+import { clearBit, hasBit, intersectWithAny } from './bitset.js';
+import { sortRarestFirst } from './postings.js';
 import { createTerms } from './query.js';
-import { concatRankings, interleaveRankings, rankByOverlap, takeNext } from './rankings.js';
+import { interleaveRankings, rankByOverlap, takeNext } from './rankings.js';
 import { matchText } from './text.js';
 
 const CORRECTED_RESULT_COUNT = 24;
@@ -26,22 +26,21 @@ function correctText({ correctTerm }, { words, terms }) {
 
 /** Ranks by the seeds' rarest synonyms, which are the most specific. */
 function rankBySharedSynonyms({ vocabulary }, seeds, allowed) {
-  const clauses = [...new Set(seeds.flatMap((seed) => seed.synonyms))]
-    .map((word) => vocabulary.getWordClause(word).filter(({ field }) => field === 'synonym'))
-    .sort((a, b) => countPostings(a) - countPostings(b));
-  return rankByOverlap(clauses.slice(0, MAX_SYNONYMS), allowed);
+  const clauses = [...new Set(seeds.flatMap((seed) => seed.synonyms))].map((word) =>
+    vocabulary.getWordClause(word).filter(({ field }) => field === 'synonym')
+  );
+  return rankByOverlap(sortRarestFirst(clauses).slice(0, MAX_SYNONYMS), allowed);
 }
 
 const getMostChromatic = (hexes) => hexes.reduce((a, b) => (hexToLch(b).c > hexToLch(a).c ? b : a));
 
 /** The colors nearest to each seed in turn. Palettes follow, for filters that allow no colors. */
-function rankByHue({ rankByDistance, bitsetsByKind }, seeds, allowed) {
+function* rankByHue({ rankByDistance, bitsetsByKind }, seeds, allowed) {
   const hexes = seeds.map((seed) => getMostChromatic(seed.hexes));
-  const rankings = [bitsetsByKind.color, bitsetsByKind.palette].map((ofKind) => {
-    const candidates = getIntersection(allowed, ofKind);
-    return interleaveRankings(hexes.map((hex) => rankByDistance(hex, candidates)));
-  });
-  return concatRankings(...rankings);
+  for (const kind of ['color', 'palette']) {
+    const candidates = intersectWithAny(allowed, bitsetsByKind[kind]);
+    yield* interleaveRankings(hexes.map((hex) => rankByDistance(hex, candidates)));
+  }
 }
 
 /**

@@ -1,39 +1,61 @@
-// Text matching. A match is `{ matched, ranking }`: a bitset, and an iterator over all of it.
-import { clearBit, createBitset, getDifference, hasBit, setBit } from './bitset.js';
+// Text matching. A match is `{ matched, count, ranking }`: a bitset, its size and its order.
+import { clearBit, countBits, createBitset, hasBit, setBit } from './bitset.js';
 import { matchClauses } from './postings.js';
 import { rankByFit } from './rankByFit.js';
 
+const mergeDirectSpans = (clauses) => clauses.flat().filter(({ field }) => field !== 'synonym');
+
 /**
- * Yields `matched` in tiers: the exact names; the entries with a term in their name or tags; those
- * with synonyms alone. Within the last two, whole words precede completions.
+ * Yields the `count` entries of `matched` in tiers: exact names; entries with a term in their name
+ * or tags; entries with synonyms alone. Within the last two, whole words precede completions.
  */
-function* rankInTiers(matched, exactNames, wholeWordClauses, clauses) {
-  let remaining = matched.slice();
-  for (const index of exactNames) {
-    if (!hasBit(remaining, index)) continue;
-    clearBit(remaining, index);
-    yield index;
+function* rankInTiers({ matched, count }, exactNames, termClauses) {
+  const wholeWordClauses = termClauses.map(({ wholeWord }) => wholeWord);
+  const fullClauses = termClauses.map(({ full }) => full);
+  // For a term without completions, every match has the whole word.
+  const wholeWordFilters = termClauses
+    .filter(({ wholeWord, full }) => full.length > wholeWord.length)
+    .map(({ wholeWord }) => wholeWord);
+
+  const remaining = matched.slice();
+  let remainingCount = count;
+
+  function rankSubset(clauses, filters) {
+    if (clauses.length > 1) return rankByFit(clauses, matchClauses(remaining, filters));
+    // With one term, the postings of the narrowest filter are the tier, so no bitset is needed.
+    return rankByFit([...clauses, ...filters].slice(-1), remaining, remainingCount);
   }
-  for (const allowsSynonymsAlone of [false, true]) {
-    for (const tierClauses of [wholeWordClauses, clauses]) {
-      const directClause = tierClauses.flat().filter(({ field }) => field !== 'synonym');
-      const required = allowsSynonymsAlone ? tierClauses : [...tierClauses, directClause];
-      const tier = matchClauses(remaining, required);
-      yield* rankByFit(tierClauses, tier);
-      remaining = getDifference(remaining, tier);
+
+  const tiers = [
+    () => exactNames.filter((index) => hasBit(remaining, index)),
+    () => rankSubset(wholeWordClauses, [...wholeWordFilters, mergeDirectSpans(wholeWordClauses)]),
+    () => rankSubset(fullClauses, [mergeDirectSpans(fullClauses)]),
+    () => rankSubset(wholeWordClauses, wholeWordFilters),
+    () => rankSubset(fullClauses, [])
+  ];
+
+  for (const rankTier of tiers) {
+    if (remainingCount === 0) return;
+    for (const index of rankTier()) {
+      clearBit(remaining, index);
+      remainingCount--;
+      yield index;
     }
   }
 }
 
 function matchFields({ entries, vocabulary }, { words, terms }, allowed, fields) {
   const filterFields = (clause) => clause.filter(({ field }) => fields.includes(field));
-  const wholeWordClauses = terms.map((term) => filterFields(vocabulary.getTermClause(term)));
-  const clauses = terms.map((term, index) =>
-    wholeWordClauses[index].concat(filterFields(vocabulary.getCompletionClause(term)))
-  );
-  const matched = matchClauses(allowed, clauses);
+  const termClauses = terms.map((term) => {
+    const wholeWord = filterFields(vocabulary.getTermClause(term));
+    const completions = filterFields(vocabulary.getCompletionClause(term));
+    return { wholeWord, full: [...wholeWord, ...completions] };
+  });
+  const fullClauses = termClauses.map(({ full }) => full);
+  const matched = matchClauses(allowed, fullClauses);
+  const match = { matched, count: countBits(matched) };
   const exactNames = [...new Set([words.join(' '), words.join('')])].flatMap(entries.findByNameKey);
-  return { matched, ranking: rankInTiers(matched, exactNames, wholeWordClauses, clauses) };
+  return { ...match, ranking: rankInTiers(match, exactNames, termClauses) };
 }
 
 /** The allowed entries that have every term of `text` in their name, tags or synonyms. */
@@ -49,5 +71,5 @@ export function matchHexWord(index, text, allowed) {
   const exactNames = index.entries.findByNameKey(word).filter((entry) => hasBit(allowed, entry));
   const matched = createBitset(index.entries.size);
   for (const entry of exactNames) setBit(matched, entry);
-  return { matched, ranking: exactNames.values() };
+  return { matched, count: exactNames.length, ranking: exactNames.values() };
 }

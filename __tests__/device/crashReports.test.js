@@ -5,6 +5,8 @@ import { createCrashReports } from '../../device/crashReports.js';
 import { CodedError } from '../../libs/errors.js';
 
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval on import, which would keep Jest from exiting.
+  jest.useFakeTimers({ advanceTimers: true });
   require('react-native').NativeModules.RNSentry = {
     initNativeSdk: jest.fn(async () => true),
     captureEnvelope: jest.fn(async () => true),

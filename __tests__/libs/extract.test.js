@@ -109,6 +109,23 @@ describe('flat artwork', () => {
     expect(hexesOf(soften(image, 1))).toEqual(['#FFFFFF', '#23409A', '#FF5500']);
   });
 
+  test('ignores the overshoot of a sharp resampler at an edge', () => {
+    const isOvershoot = (x) => [60, 61, 138, 139].includes(x);
+    const image = paint(200, 100, (x) => {
+      if (isOvershoot(x)) return '#282828';
+      return x > 60 && x < 139 ? '#404040' : '#FFFFFF';
+    });
+    expect(hexesOf(image)).toEqual(['#FFFFFF', '#404040']);
+  });
+
+  test('keeps thin lines that are slightly darker than a distant area', () => {
+    const image = paint(200, 100, (x) => {
+      if (x < 60) return '#404040';
+      return x > 100 && x % 12 < 2 ? '#282828' : '#FFFFFF';
+    });
+    expect(hexesOf(image)).toEqual(['#FFFFFF', '#404040', '#282828']);
+  });
+
   test('puts each dot well inside its color', () => {
     const image = logo('#FFFFFF');
     for (const { hex, samplePoint } of extractPalette(image, 5)) {

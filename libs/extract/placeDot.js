@@ -15,9 +15,10 @@ const MEDIAN_STEPS = 2;
 const NEAREST_TONES = 2;
 const SPOTS_PER_TONE = 10;
 
-// What a dot may give up in ΔE to sit inside its color, and to keep clear of the other dots.
+// Penalties in ΔE for a dot on the edge of its color, over another dot, or over the image border.
 const COST_OF_UNLIKE_NEIGHBOR = 0.12;
 const COST_OF_CROWDING = 2;
+const COST_OF_OVERHANG = 1.5;
 const UNLIKE_GAP = 24;
 /** The width of a dot, as a share of the image's long edge. */
 const DOT_WIDTH = 0.12;
@@ -65,7 +66,7 @@ function nearestTones(tones, target) {
   return tones.filter((_, index) => distances[index] <= limit);
 }
 
-function placeCost(image, at, taken) {
+function getPositionCost(image, at, taken) {
   const { pixels, width, height } = image;
   const dotWidth = Math.max(width, height) * DOT_WIDTH;
   const neighbors = pixelsAround(image, at, 2).concat(
@@ -77,7 +78,14 @@ function placeCost(image, at, taken) {
   const isCrowded = taken.some(
     (other) => Math.hypot((other % width) - (at % width), (other - at) / width) < dotWidth
   );
-  return unlike.length * COST_OF_UNLIKE_NEIGHBOR + (isCrowded ? COST_OF_CROWDING : 0);
+  const x = at % width;
+  const y = Math.floor(at / width);
+  const isOverhanging = Math.min(x, y, width - 1 - x, height - 1 - y) < dotWidth / 2;
+  return (
+    unlike.length * COST_OF_UNLIKE_NEIGHBOR +
+    (isCrowded ? COST_OF_CROWDING : 0) +
+    (isOverhanging ? COST_OF_OVERHANG : 0)
+  );
 }
 
 /** The position of a real pixel that stands for a cluster, away from the dots already `taken`. */
@@ -90,7 +98,7 @@ export function placeDot(image, cluster, taken) {
     const pixel = image.pixels[at];
     setLab(color, redOf(pixel), greenOf(pixel), blueOf(pixel));
     let cost = Math.sqrt(squaredDistance(color, target)) / LAB_UNIT;
-    if (cost < least) cost += placeCost(image, at, taken);
+    if (cost < least) cost += getPositionCost(image, at, taken);
     if (cost < least) [best, least] = [at, cost];
   }
   return best;

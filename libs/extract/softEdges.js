@@ -34,8 +34,8 @@ function liesBetween(pixel, areas) {
   });
 }
 
-/** How much of `ink`, up to 1, would turn `ground` into `pixel`, and the squared error. */
-function unmix(pixel, ground, ink) {
+/** Returns the `amount` of `ink` that turns `ground` into `pixel`, and the squared error. */
+function unmix(pixel, ground, ink, maxAmount) {
   let along = 0;
   let span = 0;
   let reach = 0;
@@ -47,8 +47,15 @@ function unmix(pixel, ground, ink) {
     span += toInk * toInk;
     reach += toPixel * toPixel;
   }
-  const amount = Math.max(-RINGING, Math.min(1, along / (span || 1)));
-  return { amount, miss: reach - 2 * amount * along + amount * amount * span };
+  const amount = Math.max(-RINGING, Math.min(maxAmount, along / (span || 1)));
+  return { amount, squaredError: reach - 2 * amount * along + amount * amount * span };
+}
+
+/** Whether `pixel`, which is not a blend of the `near` areas, is a resampling overshoot of one. */
+function isOvershoot(pixel, near) {
+  if (near.length < 2) return false;
+  const maxOvershoot = RINGING * channelGap(near[0].pixel, near[1].pixel);
+  return near.some((area) => channelGap(pixel, area.pixel) <= maxOvershoot);
 }
 
 /**
@@ -57,16 +64,19 @@ function unmix(pixel, ground, ink) {
  */
 function findInks({ pixels }, strokes, areas) {
   const strength = ({ at, ground }) => channelGap(pixels[at], ground.pixel);
+  // With ringing, a pixel that is slightly stronger than a known color is not a new color.
+  const hasRinging = strokes.some(({ at, near }) => isOvershoot(pixels[at], near));
+  const maxAmount = hasRinging ? 1 + RINGING : 1;
   const inks = [];
   for (const { at, ground } of strokes.sort(
     (first, second) => strength(second) - strength(first)
   )) {
     const mixes = [...areas, ...inks].map((ink) => ({
       ink,
-      ...unmix(pixels[at], ground.pixel, ink.pixel)
+      ...unmix(pixels[at], ground.pixel, ink.pixel, maxAmount)
     }));
-    const { ink, amount, miss } = leastBy(mixes, (mix) => mix.miss);
-    if (miss > BLEND_GAP ** 2) {
+    const { ink, amount, squaredError } = leastBy(mixes, (mix) => mix.squaredError);
+    if (squaredError > BLEND_GAP ** 2) {
       inks.push({ pixel: pixels[at], weight: 1, spots: [at] });
     } else {
       (amount > 0.5 ? ink : ground).weight += 1;
@@ -93,7 +103,7 @@ export function explainEdges(image, rest, areaOf, maxTexture) {
     if (texture > maxTexture) return null;
     if (liesBetween(pixel, near))
       edges.push(leastBy(near, (area) => channelGap(area.pixel, pixel)));
-    else strokes.push({ at, ground: near[0] ?? areas[0] });
+    else strokes.push({ at, near, ground: near[0] ?? areas[0] });
   }
   for (const area of edges) area.weight += 1;
   return findInks(image, strokes, areas);

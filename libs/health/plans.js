@@ -1,121 +1,128 @@
-// Two colors pass 3:1 only from different tiers of lightness, and there are three tiers. A plan
-// gives each unlocked color a tier, which settles the pairs that can pass.
+// At most three colors can mutually pass 3:1, so a palette has three lightness tiers. A plan
+// assigns a tier to each unlocked color, which determines the pairs that can pass.
 import { BLACK, WHITE } from '../color/index.js';
 import { HEALTHY, PASSING_RATIO, countPassing, meanOf, pairCount } from './scores.js';
 import { hexToTone, labToTone, toneDistance } from './tone.js';
 
-// Dark, middle and light, in L*. Any color in one band passes with any color in another.
-const BANDS = [
+// The L* ranges of the dark, middle and light tiers. Colors in different ranges always pass.
+const TIER_RANGES = [
   [0, 19],
   [50, 51],
   [87, 100]
 ];
+const CHROMA_GAINS = [1, 1.5, 2.5];
+// The number of assignments kept for each distribution of colors over the tiers.
+const BEAM_WIDTH = 3;
 
-const [DARKEST, LIGHTEST] = [BLACK, WHITE].map(hexToTone);
-const MIDDLE_GLOW = Math.sqrt(DARKEST.glow * LIGHTEST.glow);
-// Leaves room for rounding to 8 bits.
-const SAFE_RATIO = PASSING_RATIO * 1.01;
+const [BLACK_TONE, WHITE_TONE] = [BLACK, WHITE].map(hexToTone);
 
-const byCost = (a, b) => a.cost - b.cost;
+const compareCosts = (a, b) => a.cost - b.cost;
 
-// A style offers each color the [a, b] `tints` that it may start from. Its `chromaWorth` is a
-// guess at the ΔE that a unit of C* on one color saves on the others.
-function gentleStyle(tones) {
-  const lack = HEALTHY.chroma - meanOf(tones, (tone) => tone.chroma);
-  return {
-    tints: ({ a, b }) => [1, 1.5, 2.5].map((boost) => [a * boost, b * boost]),
-    chromaWorth: Math.min(0.3, Math.max(0, 0.2 + lack / 60)),
-    plansPerShape: 3
-  };
+const getHealthyPairCount = (size) => Math.ceil(HEALTHY.passingShare * pairCount(size));
+
+/** Estimates the ΔE2000 that one unit of C* on one color saves on the others. */
+function estimateChromaWeight(tones) {
+  const chromaDeficit = HEALTHY.chroma - meanOf(tones, (tone) => tone.chroma);
+  return Math.min(0.3, Math.max(0, 0.2 + chromaDeficit / 60));
 }
 
-const PURE_TINTS = ['#FF0000', '#FFFF00', '#00FF00', '#0000FF', '#FF00FF']
-  .map(hexToTone)
-  .map(({ a, b }) => [a, b]);
-
-const BOLD_STYLE = {
-  tints: ({ a, b }) => [[a * 4, b * 4], ...PURE_TINTS],
-  chromaWorth: 1.5,
-  plansPerShape: 1
-};
-
-/** For each tier, where `tone` would start from and roughly what that costs. */
-const placesFor = (tone, { tints, chromaWorth }) =>
-  BANDS.map(([low, high], tier) => {
-    const places = tints(tone).map(([a, b]) => {
-      const start = labToTone(Math.min(high, Math.max(low, tone.l)), a, b);
-      return { tier, start, cost: toneDistance(tone, start) - chromaWorth * start.chroma };
+/** For each tier, the initial `tone` of `original` in that tier and its estimated `cost`. */
+const listTierOptions = (original, chromaWeight) =>
+  TIER_RANGES.map(([minLightness, maxLightness], tier) => {
+    const lightness = Math.min(maxLightness, Math.max(minLightness, original.l));
+    const options = CHROMA_GAINS.map((gain) => {
+      const tone = labToTone(lightness, original.a * gain, original.b * gain);
+      return { tier, tone, cost: toneDistance(original, tone) - chromaWeight * tone.chroma };
     });
-    return places.sort(byCost)[0];
+    return options.sort(compareCosts)[0];
   });
 
-// A shape is how many colors each tier holds, a decimal digit a tier.
-function cheapestOfEachShape({ tones, locks }, style) {
-  let drafts = [{ places: [], shape: 0, cost: 0 }];
+/** Beam search, lowest cost first. `tierCounts` holds each tier's color count as a decimal digit. */
+function searchAssignments({ tones, locks }) {
+  const chromaWeight = estimateChromaWeight(tones);
+  let assignments = [{ options: [], tierCounts: 0, cost: 0 }];
   tones.forEach((tone, index) => {
-    const places = locks[index] ? [{ start: tone, cost: 0 }] : placesFor(tone, style);
-    const seen = {};
-    drafts = drafts
-      .flatMap((draft) =>
-        places.map((place) => ({
-          places: [...draft.places, place],
-          shape: draft.shape + (locks[index] ? 0 : 10 ** place.tier),
-          cost: draft.cost + place.cost
+    const options = locks[index] ? [{ tone, cost: 0 }] : listTierOptions(tone, chromaWeight);
+    const ranks = {};
+    assignments = assignments
+      .flatMap((assignment) =>
+        options.map((option) => ({
+          options: [...assignment.options, option],
+          tierCounts: assignment.tierCounts + (locks[index] ? 0 : 10 ** option.tier),
+          cost: assignment.cost + option.cost
         }))
       )
-      .sort(byCost)
-      .filter(({ shape }) => (seen[shape] = (seen[shape] ?? 0) + 1) <= style.plansPerShape);
+      .sort(compareCosts)
+      .filter(({ tierCounts }) => {
+        ranks[tierCounts] = (ranks[tierCounts] ?? 0) + 1;
+        return ranks[tierCounts] <= BEAM_WIDTH;
+      });
   });
-  return drafts;
+  return assignments;
 }
-
-// The middle tier is best placed halfway, or just clear of a locked color.
-function middleChoices({ tones, locks }) {
-  const clearOfLocks = tones
-    .filter((_, index) => locks[index])
-    .flatMap(({ glow }) => [glow * SAFE_RATIO, glow / SAFE_RATIO])
-    .filter((glow) => glow > DARKEST.glow * PASSING_RATIO && glow < LIGHTEST.glow / PASSING_RATIO);
-  return [MIDDLE_GLOW, ...clearOfLocks].map((glow) => ({ glow }));
-}
-
-const stretch = ({ places }, middle) =>
-  places.map(({ tier, start }) => [DARKEST, middle, LIGHTEST][tier] ?? start);
-
-const pairsWanted = (size) => Math.ceil(HEALTHY.passingShare * pairCount(size));
 
 /**
- * Plans that reach a healthy contrast, or the most that the locks allow, likeliest first. Each has
- * `starts` to descend from, the palette `stretched` as far as its tiers go, and `pairsNeeded`.
+ * Candidate [dark, middle, light] luminances. The count of passing pairs changes only at exactly
+ * 3:1 from a locked color, so one middle luminance between each two breakpoints is enough.
  */
-function tierPlans(palette, style) {
-  const middles = middleChoices(palette);
-  const bestMiddle = (draft) =>
-    middles
-      .map((middle) => ({ middle, reach: countPassing(stretch(draft, middle)) }))
-      .sort((a, b) => b.reach - a.reach)[0];
+function listTierExtremes({ tones, locks }, slack) {
+  const dark = BLACK_TONE.offsetLuminance * slack;
+  const light = WHITE_TONE.offsetLuminance / slack;
+  const [lowerBound, upperBound] = [dark * PASSING_RATIO, light / PASSING_RATIO];
+  const breakpoints = tones
+    .filter((_, index) => locks[index])
+    .flatMap((tone) => [tone.offsetLuminance * PASSING_RATIO, tone.offsetLuminance / PASSING_RATIO])
+    .filter((breakpoint) => breakpoint > lowerBound && breakpoint < upperBound)
+    .concat(lowerBound, upperBound)
+    .sort((a, b) => a - b);
+  return breakpoints
+    .slice(1)
+    .map((end, index) => [breakpoints[index], end])
+    .filter(([start, end]) => end / start >= Math.sqrt(slack))
+    .map(([start, end]) =>
+      [dark, Math.sqrt(start * end), light].map((offsetLuminance) => ({ offsetLuminance }))
+    );
+}
 
-  const shapes = {};
-  const drafts = cheapestOfEachShape(palette, style);
-  for (const draft of drafts) shapes[draft.shape] ??= bestMiddle(draft);
-  const mostReached = Math.max(...Object.values(shapes).map(({ reach }) => reach));
-  const pairsNeeded = Math.min(mostReached, pairsWanted(palette.tones.length));
-  return drafts
-    .filter(({ shape }) => shapes[shape].reach >= pairsNeeded)
-    .map((draft) => ({
-      starts: draft.places.map(({ start }) => start),
-      stretched: stretch(draft, shapes[draft.shape].middle),
-      pairsNeeded
+const getExtremeTones = ({ options }, extremes) =>
+  options.map(({ tier, tone }) => extremes[tier] ?? tone);
+
+const findContrastLimit = (assignment, candidates) =>
+  candidates
+    .map((extremes) => ({
+      extremes,
+      passingCount: countPassing(getExtremeTones(assignment, extremes))
+    }))
+    .sort((a, b) => b.passingCount - a.passingCount)[0];
+
+/**
+ * Plans that reach a healthy contrast score, or the highest that the locks allow, lowest estimated
+ * cost first. `extremeTones` has every unlocked color at its tier's extreme luminance. `slack` is
+ * the contrast ratio reserved within a tier, so that its colors can remain distinct.
+ */
+export function createTierPlans(palette, { slack }) {
+  const candidates = listTierExtremes(palette, slack);
+  const assignments = searchAssignments(palette);
+  const limits = {};
+  for (const assignment of assignments) {
+    limits[assignment.tierCounts] ??= findContrastLimit(assignment, candidates);
+  }
+  const requiredPairCount = Math.min(
+    Math.max(...Object.values(limits).map(({ passingCount }) => passingCount)),
+    getHealthyPairCount(palette.tones.length)
+  );
+  return assignments
+    .filter(({ tierCounts }) => limits[tierCounts].passingCount >= requiredPairCount)
+    .map((assignment) => ({
+      initialTones: assignment.options.map(({ tone }) => tone),
+      extremeTones: getExtremeTones(assignment, limits[assignment.tierCounts].extremes),
+      requiredPairCount
     }));
 }
 
-/** Plans that keep each color near its own hue. */
-export const gentlePlans = (palette) => tierPlans(palette, gentleStyle(palette.tones));
-
-/** Plans that leap to the hues where sRGB holds most chroma, which small steps do not find. */
-export const boldPlans = (palette) => tierPlans(palette, BOLD_STYLE);
-
-/** The one plan that asks for no more contrast than the palette has. */
-export function stayingPlans({ tones }) {
-  const pairsNeeded = Math.min(countPassing(tones), pairsWanted(tones.length));
-  return [{ starts: tones, stretched: tones, pairsNeeded }];
-}
+/** The plan that starts from the original colors and requires no more passing pairs. */
+export const createIdentityPlan = ({ tones }) => ({
+  initialTones: tones,
+  extremeTones: tones,
+  requiredPairCount: Math.min(countPassing(tones), getHealthyPairCount(tones.length))
+});

@@ -1,83 +1,119 @@
 import { withHex } from '../palette/index.js';
-import { startDescent, sweep } from './descent.js';
 import { fitSchemes } from './harmony.js';
-import { boldPlans, gentlePlans, stayingPlans } from './plans.js';
-import { HEALTHY_SCORE, scoreTones, sumOf, weakScores } from './scores.js';
+import { createRun, optimizeRun } from './optimizer.js';
+import { createIdentityPlan, createTierPlans } from './plans.js';
+import { getDeficit, scoreTones } from './scores.js';
 import { hexToTone, toneDistance, toneToHex } from './tone.js';
 
-// How many hue schemes each plan is tried with, likeliest plan first.
-const SCHEMES_PER_PLAN = [3, 2, 2, 1, 1, 1, 1, 1, 1, 1];
-const HEATS = [
-  { entrants: Infinity, sweeps: 5 },
-  { entrants: 5, sweeps: 7 },
-  { entrants: 2, sweeps: 22 }
+// In descending order of the contrast that they require. The first to improve the palette is used.
+const PLANNERS = [
+  (palette) => createTierPlans(palette, { slack: 1 }),
+  (palette) => createTierPlans(palette, { slack: 1.12 }),
+  (palette) => [createIdentityPlan(palette)]
 ];
-const EXTRA_TIME = { entrants: 3, sweeps: 25 };
 
-// A rule whose price has climbed this high, in ΔE a unit of excess, is not going to hold.
-const HOPELESS_PRICE = 25;
+// Successive halving: each round continues the `runCount` best runs of the round before.
+const ROUNDS = [
+  { runCount: 14, iterationCount: 5, penaltyGrowth: 1.08 },
+  { runCount: 5, iterationCount: 7, penaltyGrowth: 1.08 },
+  { runCount: 2, iterationCount: 14, penaltyGrowth: 1.08 },
+  { runCount: 1, iterationCount: 20, penaltyGrowth: 1.04 }
+];
+const MAX_PLAN_COUNT = 10;
+// A plan's next best hue scheme ranks like the best scheme of a plan this many ranks lower.
+const SCHEME_RANK_WEIGHT = 3;
+// `toneBudget` is the number of restored runs times the number of unlocked colors.
+const RESTORATION = { toneBudget: 24, roundCount: 6, iterationCount: 4, penaltyGrowth: 1.25 };
+// A multiplier above this value indicates that the run is in an infeasible local minimum.
+const DIVERGED_MULTIPLIER = 25;
 
-const dearestRule = (descent, conceded) =>
-  descent.rules.totals
-    .filter(({ name }) => !conceded.includes(name))
-    .sort((a, b) => b.price - a.price)[0];
+const compareEstimatedCosts = (a, b) => a.estimatedCost - b.estimatedCost;
 
-const byOutlook = (a, b) => a.outlook - b.outlook;
+const findBestSolution = (runs) =>
+  runs.flatMap(({ solution }) => solution ?? []).sort((a, b) => a.cost - b.cost)[0];
 
-const cheapestResult = (descents) =>
-  descents.flatMap(({ best }) => best ?? []).sort((a, b) => a.cost - b.cost)[0]?.tones;
+/** The hard constraint with the largest multiplier, or undefined if there is none. */
+const findTightestConstraint = (run) =>
+  [...run.constraints.sums, ...run.activePairs]
+    .filter(({ maxMultiplier }) => maxMultiplier === Infinity)
+    .sort((a, b) => b.multiplier - a.multiplier)[0];
 
-/** Runs many descents briefly and the most promising for longer. Returns them, leader first. */
-function race(palette, plans, conceded) {
-  const descents = plans.slice(0, SCHEMES_PER_PLAN.length).flatMap((plan, rank) =>
-    fitSchemes(plan.starts)
-      .slice(0, SCHEMES_PER_PLAN[rank])
-      .map((fit) => startDescent(palette, plan, fit, conceded))
+const createRuns = (palette, plans, relaxedNames) =>
+  plans
+    .slice(0, MAX_PLAN_COUNT)
+    .flatMap((plan, planRank) =>
+      fitSchemes(plan.initialTones).map((fit, schemeRank) => ({
+        plan,
+        fit,
+        rank: planRank + SCHEME_RANK_WEIGHT * schemeRank
+      }))
+    )
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, ROUNDS[0].runCount)
+    .map(({ plan, fit }) => createRun(palette, plan, fit, relaxedNames));
+
+/** Optimizes `runs` and reorders them in place, best first. */
+function optimizeRuns(runs) {
+  for (const round of ROUNDS) {
+    const selectedRuns = runs.splice(0, round.runCount);
+    for (const run of selectedRuns) optimizeRun(run, round);
+    runs.unshift(...selectedRuns.sort(compareEstimatedCosts));
+    if (findTightestConstraint(runs[0])?.multiplier > DIVERGED_MULTIPLIER) return;
+  }
+}
+
+/** Continues `runs` in turn, with a fast-growing penalty weight, until one has a solution. */
+function restoreFeasibility(runs) {
+  for (let round = 0; round < RESTORATION.roundCount && !findBestSolution(runs); round++) {
+    for (const run of runs) optimizeRun(run, RESTORATION);
+  }
+}
+
+/**
+ * Returns tones, after relaxing each sum constraint that proves infeasible. Returns null if a pair
+ * constraint is infeasible, because that requires different `plans`.
+ */
+function solvePlans(palette, plans, relaxedNames = []) {
+  const runs = createRuns(palette, plans, relaxedNames);
+  optimizeRuns(runs);
+  const bestRuns = runs.slice(
+    0,
+    Math.floor(RESTORATION.toneBudget / palette.unlockedIndices.length)
   );
-  function run({ entrants, sweeps }) {
-    if (dearestRule(descents[0], conceded)?.price > HOPELESS_PRICE) return;
-    const field = descents.splice(0, entrants);
-    for (const descent of field) for (let count = 0; count < sweeps; count++) sweep(descent);
-    descents.unshift(...field.sort(byOutlook));
-  }
-  HEATS.forEach(run);
-  if (!cheapestResult(descents)) run(EXTRA_TIME);
-  return descents;
+  if (!findBestSolution(runs)) restoreFeasibility(bestRuns);
+
+  const solution = findBestSolution(runs);
+  if (solution) return solution.tones;
+  const [bestRun] = bestRuns.sort(compareEstimatedCosts);
+  const tightest = findTightestConstraint(bestRun);
+  if (!bestRun.constraints.sums.includes(tightest)) return null;
+  return solvePlans(palette, plans, [...relaxedNames, tightest.name]);
 }
 
-/** Gentle plans, then bold ones; then again with the score that resists most conceded. */
-function solve(palette, planners, conceded = []) {
-  const descents = [];
-  for (const plansFor of planners) {
-    descents.unshift(...race(palette, plansFor(palette), conceded));
-    if (conceded.length === 0 && cheapestResult(descents)) break;
-  }
-  const next = dearestRule(descents[0], conceded)?.name;
-  return cheapestResult(descents) ?? (next && solve(palette, planners, [...conceded, next]));
-}
+const getMinScore = (scores) => Math.min(...Object.values(scores));
 
-const lowest = (scores) => Math.min(...Object.values(scores));
-const shortfall = (scores) => sumOf(weakScores(scores), (name) => HEALTHY_SCORE - scores[name]);
+const isImprovement = (scores, originalScores) =>
+  getMinScore(scores) >= getMinScore(originalScores) &&
+  getDeficit(scores) < getDeficit(originalScores);
 
 /**
  * The nearest slots that score 70 or more on all four scales, or as close as the locks allow.
- * Returns `slots` itself when they are healthy, or when nothing better is found.
+ * Returns `slots` itself when they are healthy, or when no improvement is found.
  */
 export function remapForHealth(slots) {
   const tones = slots.map(({ hex }) => hexToTone(hex));
   const locks = slots.map(({ locked }) => Boolean(locked));
-  const before = scoreTones(tones);
-  if (shortfall(before) === 0 || locks.every(Boolean)) return slots;
+  const unlockedIndices = [...locks.keys()].filter((index) => !locks[index]);
+  const originalScores = scoreTones(tones);
+  if (getDeficit(originalScores) === 0 || unlockedIndices.length === 0) return slots;
 
-  const distances = tones.map((p) => tones.map((q) => toneDistance(p, q)));
-  const palette = { tones, locks, distances };
-  function attempt(planners) {
-    const found = solve(palette, planners);
-    const after = found && scoreTones(found);
-    return (
-      after && lowest(after) >= lowest(before) && shortfall(after) < shortfall(before) && found
-    );
+  const distances = tones.map((first) => tones.map((second) => toneDistance(first, second)));
+  const palette = { tones, locks, unlockedIndices, distances };
+  for (const createPlans of PLANNERS) {
+    const remapped = solvePlans(palette, createPlans(palette));
+    if (remapped && isImprovement(scoreTones(remapped), originalScores)) {
+      return slots.map((slot, index) => withHex(slot, toneToHex(remapped[index])));
+    }
   }
-  const remapped = attempt([gentlePlans, boldPlans]) || attempt([stayingPlans]);
-  return remapped ? slots.map((slot, index) => withHex(slot, toneToHex(remapped[index]))) : slots;
+  return slots;
 }

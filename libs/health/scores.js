@@ -30,13 +30,15 @@ export const meanOf = (items, valueOf) => sumOf(items, valueOf) / items.length;
 
 export const pairCount = (size) => (size * (size - 1)) / 2;
 
-export const passes = (p, q) =>
-  (p.glow > q.glow ? p.glow / q.glow : q.glow / p.glow) >= PASSING_RATIO;
+export const isPassingPair = (darker, lighter) =>
+  lighter.offsetLuminance / darker.offsetLuminance >= PASSING_RATIO;
 
 export function countPassing(tones) {
   let count = 0;
   for (let i = 1; i < tones.length; i++) {
-    for (let j = 0; j < i; j++) if (passes(tones[i], tones[j])) count++;
+    for (let j = 0; j < i; j++) {
+      if (isPassingPair(tones[i], tones[j]) || isPassingPair(tones[j], tones[i])) count++;
+    }
   }
   return count;
 }
@@ -79,3 +81,7 @@ export const scoreHealth = (hexes) => scoreTones(hexes.map(hexToTone));
 
 /** The names of the scores under the healthy mark. */
 export const weakScores = (scores) => SCORE_NAMES.filter((name) => scores[name] < HEALTHY_SCORE);
+
+/** The total number of points by which `scores` are under HEALTHY_SCORE. */
+export const getDeficit = (scores) =>
+  sumOf(weakScores(scores), (name) => HEALTHY_SCORE - scores[name]);

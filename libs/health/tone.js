@@ -27,8 +27,8 @@ function toneOf(red, green, blue) {
     b,
     chroma: sqrt(a * a + b * b),
     hue: hslHue(red, green, blue),
-    // WCAG luminance with its flare term: a contrast ratio is one of these over another.
-    glow: 0.2126 * LINEAR[red] + 0.7152 * LINEAR[green] + 0.0722 * LINEAR[blue] + 0.05
+    // WCAG relative luminance plus 0.05. A contrast ratio is the quotient of two of these.
+    offsetLuminance: 0.2126 * LINEAR[red] + 0.7152 * LINEAR[green] + 0.0722 * LINEAR[blue] + 0.05
   };
 }
 

@@ -40,6 +40,10 @@ test('HSL and OKLCH lead back to the same color', () => {
   expect(COLORS.map((hex) => oklchToHex(hexToOklch(hex)))).toEqual(COLORS);
 });
 
+test('hslToHex uses the full precision of the lightness', () => {
+  expect(hslToHex({ h: 0, s: 0, l: 73.501 / 255 })).toBe('#4A4A4A');
+});
+
 test('Lab and ΔE2000 agree with culori', () => {
   const reference = differenceCiede2000();
   const errors = COLORS.flatMap((hex, index) => [

@@ -20,3 +20,6 @@ export function rgbToHex({ r, g, b }) {
   const value = (toByte(r) << 16) | (toByte(g) << 8) | toByte(b);
   return `#${value.toString(16).padStart(6, '0').toUpperCase()}`;
 }
+
+/** Takes channels from 0 to 1. */
+export const unitRgbToHex = ({ r, g, b }) => rgbToHex({ r: r * 255, g: g * 255, b: b * 255 });

@@ -1,6 +1,6 @@
+import { convertHslToRgb } from 'culori/fn';
 import tinycolor from 'tinycolor2';
-import { hexToRgb } from './hex.js';
-import { wrapHue } from './hue.js';
+import { hexToRgb, unitRgbToHex } from './hex.js';
 
 /** Hue in degrees; saturation and lightness from 0 to 1. */
 export function hexToHsl(hex) {
@@ -8,10 +8,5 @@ export function hexToHsl(hex) {
   return { h, s, l };
 }
 
-// Percentages, because tinycolor2 guesses whether a bare number is a fraction.
-export function hslToHex({ h, s, l }) {
-  const percent = (fraction) => `${(fraction * 100).toFixed(4)}%`;
-  return tinycolor({ h: wrapHue(h), s: percent(s), l: percent(l) })
-    .toHexString()
-    .toUpperCase();
-}
+// Uses culori because tinycolor2 truncates `s` and `l`, which can shift a channel by one level.
+export const hslToHex = ({ h, s, l }) => unitRgbToHex(convertHslToRgb({ h, s, l }));

@@ -1,5 +1,5 @@
 import { convertLab65ToRgb, convertOklabToRgb, convertRgbToOklab } from 'culori/fn';
-import { hexToRgb, rgbToHex } from './hex.js';
+import { hexToRgb, unitRgbToHex } from './hex.js';
 import { wrapHue } from './hue.js';
 import { deltaE2000, writeLab } from './lab.js';
 
@@ -7,8 +7,6 @@ const DEGREE = Math.PI / 180;
 const GAMUT_STEPS = 12;
 // Half an 8-bit step: a channel this far outside still rounds to the edge.
 const GAMUT_SLACK = 0.5 / 255;
-
-const fractionsToHex = ({ r, g, b }) => rgbToHex({ r: r * 255, g: g * 255, b: b * 255 });
 
 // A gray has no hue; it is given as 0, so look at the chroma before using it.
 const toPolar = ({ l, a, b }) => ({
@@ -26,7 +24,7 @@ export function hexToLab(hex) {
 }
 
 /** Channels outside sRGB are clipped. */
-export const labToHex = (lab) => fractionsToHex(convertLab65ToRgb(lab));
+export const labToHex = (lab) => unitRgbToHex(convertLab65ToRgb(lab));
 
 export const hexToLch = (hex) => toPolar(hexToLab(hex));
 
@@ -43,7 +41,7 @@ export function oklchToHex({ l, c, h }) {
   const [x, y] = [Math.cos(h * DEGREE), Math.sin(h * DEGREE)];
   const withChroma = (chroma) => convertOklabToRgb({ l, a: chroma * x, b: chroma * y });
   const asked = withChroma(c);
-  if (isInGamut(asked)) return fractionsToHex(asked);
+  if (isInGamut(asked)) return unitRgbToHex(asked);
 
   let [inside, outside] = [0, c];
   for (let step = 0; step < GAMUT_STEPS; step++) {
@@ -51,7 +49,7 @@ export function oklchToHex({ l, c, h }) {
     if (isInGamut(withChroma(middle))) inside = middle;
     else outside = middle;
   }
-  return fractionsToHex(withChroma(inside));
+  return unitRgbToHex(withChroma(inside));
 }
 
 /** ΔE2000 between two colors. */

@@ -34,6 +34,8 @@ export default defineConfig({
     baseURL: externalUrl ?? `http://127.0.0.1:${TEST_APP_PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A click on a sheet that is still sliding in can land on another element.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],

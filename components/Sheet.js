@@ -1,22 +1,30 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
 
-const RISE = { toValue: 0, duration: 160, easing: Easing.out(Easing.cubic), useNativeDriver: true };
+const SLIDE_DISTANCE = 48;
+const SLIDE_IN = {
+  toValue: 0,
+  duration: 160,
+  easing: Easing.out(Easing.cubic),
+  useNativeDriver: true
+};
 
 function Surface({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(48));
+  const startOffset = useReducedMotion() ? 0 : SLIDE_DISTANCE;
+  const [translateY] = useState(() => new Animated.Value(startOffset));
   useEffect(() => {
-    const rise = Animated.timing(translateY, RISE);
-    rise.start();
-    return rise.stop;
+    const animation = Animated.timing(translateY, SLIDE_IN);
+    animation.start();
+    return animation.stop;
   }, [translateY]);
   return (
     <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>

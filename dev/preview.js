@@ -7,6 +7,8 @@ import sirv from 'sirv';
 import { spawnExpo } from '../scripts/expo.js';
 
 const port = Number(process.argv[2]);
+// Expo resolves `web.favicon` against the working directory.
+process.chdir(import.meta.dirname);
 const build = spawnExpo(['export', '-p', 'web', '--output-dir', 'dist', import.meta.dirname]);
 const [code] = await once(build, 'exit');
 if (code !== 0) process.exit(1);

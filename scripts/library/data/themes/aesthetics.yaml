@@ -152,7 +152,7 @@ themes:
     ~ Repair: graphite brass pebble linen juniper
   Rainbow:
     about: cheerful vibrant playful spectrum pride multicolor prism
-    nouns: Arc Stripes Road Flag
+    nouns: Arc Stripes Flag
     Full ~: red yellow azure kelly orange purple
     Gentle ~: melon butter baby-blue mint lavender pink
     Earthy ~: terracotta mustard teal matcha plum denim

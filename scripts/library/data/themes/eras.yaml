@@ -82,7 +82,7 @@ themes:
   Rococo:
     about: pastel romantic elegant versailles regency
     nouns: Salon Ribbon Swing
-    ~ Boudoir: ballet powder gold ivory celadon
+    ~ Pavilion: ballet powder gold ivory celadon
     ~ Garden: pistachio peony cream duck-egg brass
     ~ Porcelain: baby-blue champagne rose white wisteria
   Renaissance:

@@ -17,7 +17,7 @@ themes:
   Holiday:
     about: cheerful festive christmas tinsel gift
     nouns: Cheer Lights Party Sweater
-    Home for the ~: crimson pine cream gold oxblood
+    ~ Homecoming: crimson pine cream gold oxblood
     ~ Sparkle: gold emerald champagne ruby hunter
     ~ Wrapping: red jade ballet ivory pine
   Halloween:

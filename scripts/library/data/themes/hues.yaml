@@ -59,7 +59,7 @@ themes:
   White:
     about: light minimal whites ivory innocence purity
     Shades of ~: white linen platinum ivory greige
-    ~ Sheets: snow ice fog white steel
+    ~ Sails: snow ice fog white steel
     ~ Gallery Walls: chalk bone white tan charcoal
   Gray:
     about: neutral serious grays ash

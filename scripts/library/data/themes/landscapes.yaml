@@ -9,7 +9,7 @@ patterns:
 themes:
   Ocean:
     about: cool calm travel sea marine waves pacific atlantic oceanic
-    nouns: Swell Current Spray Voyage Tide Crossing
+    nouns: Swell Current Voyage Tide Crossing
     Wide Open ~: cerulean prussian aqua marine glacier
     ~ Shallows: turquoise teal seafoam petrol ivory
     ~ Floor: marine midnight lagoon peacock powder

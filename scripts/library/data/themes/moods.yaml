@@ -235,7 +235,7 @@ themes:
     Autumn ~: driftwood dusk khaki charcoal rosewood
   Lonely:
     about: moody cool loneliness solitude alone empty lost
-    nouns: Road Lighthouse Planet
+    nouns: Road Lighthouse Shore
     ~ Streetlight: navy honey slate midnight fog
     ~ Beach: dusty-blue greige mist storm bone
     ~ Room: pewter gunmetal platinum heather ink

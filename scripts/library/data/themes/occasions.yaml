@@ -1,5 +1,5 @@
 patterns:
-  any: ~ Invitation, ~ Day, ~ Album, ~ Keepsake, ~ Weekend, ~ Snapshot, ~ Plans, ~ Memories,
+  any: ~ Invitation, ~ Day, ~ Album, ~ Keepsake, ~ Weekend, ~ Snapshot, ~ Plans, ~ Memento,
     ~ Moment, ~ Card, ~ Banner, ~ Poster, ~ Stationery, ~ Scrapbook, ~ Notes, ~ Portrait,
     ~ Guestbook, ~ Program, ~ Ribbon, ~ Table, ~ Story, ~ Diary, ~ Announcement, ~ Moodboard,
     ~ Souvenir, ~ Photos, ~ in *

@@ -125,7 +125,7 @@ themes:
     ~ Sound System: kelly sunflower red onyx cream
   Havana:
     about: retro warm travel cuba cuban salsa
-    nouns: Balcony Taxi Club
+    nouns: Balcony Taxi Seawall
     Old ~: verdigris salmon honey cream mahogany
     ~ Cars: turquoise cherry primrose pink petrol
     ~ Courtyard: ochre ivy cognac parchment chambray

@@ -63,7 +63,7 @@ themes:
     Old ~ Textbook: petrol tomato parchment mustard verdigris
   Entertainment:
     about: bold vibrant media show streaming television podcast tv radio
-    nouns: Tonight Channel District Stage
+    nouns: Channel District Stage
     Live ~: magenta indigo mango nightshade cyan
     Prime-Time ~: red black gold snow grape
     Family ~: violet yellow turquoise coral navy
@@ -83,7 +83,7 @@ themes:
     about: entertainment moody film movie movies cinematic theater theatre photography
     nouns: Ticket Screen Foyer
     Picture Palace ~: crimson gold black oxblood cream
-    Blockbuster ~: teal tangerine ink apricot petrol
+    Widescreen ~: teal tangerine ink apricot petrol
     Art House ~: peony mustard maroon powder vanilla
   Gaming:
     about: entertainment tech neon game games gamer esports arcade pixel

@@ -116,7 +116,7 @@ themes:
     nouns: Truck Market Hall Fair
     Street ~: tomato marigold leaf cream espresso
     Comfort ~: paprika wheat chestnut ivory olive
-    Whole ~: fern pumpkin vanilla berry forest
+    Seasonal ~: fern pumpkin vanilla berry forest
   Restaurant:
     about: food hospitality bistro dining menu chef dinner
     nouns: Menu Table Terrace

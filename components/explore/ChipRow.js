@@ -1,21 +1,28 @@
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
 
-export default function ChipRow(props) {
+const CHIPS_PER_BATCH = 4;
+
+const getKey = (item) => item;
+
+/** A horizontal list of `renderChip(item)` for each string of `items`, mounted in batches. */
+export default function ChipRow({ items, renderChip }) {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={items}
+      renderItem={({ item }) => renderChip(item)}
+      keyExtractor={getKey}
+      initialNumToRender={CHIPS_PER_BATCH}
+      maxToRenderPerBatch={CHIPS_PER_BATCH}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.row}
-      {...props}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const useStyles = themed(({ space }) => ({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  row: { alignItems: 'center', gap: space.xs + space.xxs, paddingHorizontal: space.lg }
+  content: { gap: space.xs + space.xxs, paddingHorizontal: space.lg }
 }));

@@ -50,11 +50,10 @@ export default function FilterBar({ total }) {
 
   return (
     <>
-      <ChipRow>
-        {FILTERS.map((filter) => (
-          <FilterChip key={filter} filter={filter} onPress={() => openSheet(filter)} />
-        ))}
-      </ChipRow>
+      <ChipRow
+        items={FILTERS}
+        renderChip={(filter) => <FilterChip filter={filter} onPress={() => openSheet(filter)} />}
+      />
       {openFilter && (
         <FilterSheet filter={openFilter} total={total} onClose={() => setOpenFilter(null)} />
       )}

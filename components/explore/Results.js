@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
 import useColumns from '../../hooks/useColumns.js';
 import useFilters from '../../hooks/useFilters.js';
 import useResults from '../../hooks/useResults.js';
@@ -49,7 +49,7 @@ const ResultList = memo(function ResultList({ library, query }) {
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={5}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { flash } from '../../hooks/useFlash.js';
-import { toggleSaved, useIsSaved } from '../../hooks/useSavedItems.js';
+import useSavedEntry from '../../hooks/useSavedEntry.js';
 import { themed } from '../../hooks/useTheme.js';
 import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
@@ -9,19 +8,13 @@ import Tappable from '../Tappable.js';
 export default function SaveToggle({ entry }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isSaved = useIsSaved(entry.id);
-  const handlePress = () =>
-    toggleSaved(entry.id).then(
-      () => flash(t(isSaved ? 'explore.unsaved' : 'explore.saved')),
-      () => flash(t('common.writeFailed'), { tone: 'error' })
-    );
-
+  const { isSaved, toggleEntry } = useSavedEntry(entry.id);
   return (
     <Tappable
       role="checkbox"
       aria-checked={isSaved}
       label={t('explore.save', { name: entry.name })}
-      onPress={handlePress}
+      onPress={toggleEntry}
       style={styles.target}
     >
       <Icon

@@ -19,17 +19,17 @@ export default function SuggestionRow({ category }) {
       <AppText role="heading" variant="heading" style={styles.title}>
         {t(`explore.suggestions.${category}`)}
       </AppText>
-      <ChipRow>
-        {(TAGS[category] ?? IDEAS).map((word) => (
+      <ChipRow
+        items={TAGS[category] ?? IDEAS}
+        renderChip={(word) => (
           <SampleChip
-            key={word}
             kind={kind}
             word={word}
             label={t(`explore.${kind ? 'tags' : 'ideas'}.${word}`)}
             onPress={() => (kind ? toggleTag(kind, word) : searchFor(word))}
           />
-        ))}
-      </ChipRow>
+        )}
+      />
     </View>
   );
 }

@@ -9,6 +9,8 @@ const MIN_LENGTH_FOR_TWO_EDITS = 6;
 const FREQUENCY_FACTOR = 5;
 // The first letter is seldom mistyped.
 const OTHER_INITIAL_WEIGHT = 0.1;
+// A common word two edits away beats a rare word one edit away: "fuschia" means "fuchsia".
+const SECOND_EDIT_WEIGHT = 0.02;
 
 const LENGTH_BITS = 5;
 const LENGTH_MASK = 2 ** LENGTH_BITS - 1;
@@ -86,14 +88,14 @@ export function createSpellChecker(data, vocabulary) {
       .map((other) => [other]);
   }
 
-  function selectMostFrequent(replacements, word, minFrequency) {
-    let [best, bestFrequency] = [null, minFrequency];
-    for (const words of replacements) {
+  /** The highest-scoring of `best` and the `replacements`, whose score is frequency × `weight`. */
+  function selectBest(best, replacements, word, weight) {
+    return replacements.reduce((current, words) => {
       const counts = words.map((part) => countPostings(vocabulary.getWordClause(part)));
-      const frequency = Math.min(...counts) * (words[0][0] === word[0] ? 1 : OTHER_INITIAL_WEIGHT);
-      if (frequency > bestFrequency) [best, bestFrequency] = [words, frequency];
-    }
-    return best;
+      const initialWeight = words[0][0] === word[0] ? 1 : OTHER_INITIAL_WEIGHT;
+      const score = Math.min(...counts) * initialWeight * weight;
+      return score > current.score ? { words, score } : current;
+    }, best);
   }
 
   return function correctTerm(term) {
@@ -104,10 +106,11 @@ export function createSpellChecker(data, vocabulary) {
       countPostings(vocabulary.getCompletionClause(term));
     if (frequency >= FREQUENCY_FACTOR) return null;
 
-    const minFrequency = frequency * FREQUENCY_FACTOR;
-    const nearest = selectMostFrequent(findNeighbors(word, 1), word, minFrequency);
-    if (nearest || word.length < MIN_LENGTH_FOR_TWO_EDITS) return nearest;
-    const distant = frequency === 0 ? findNeighbors(word, 2) : [];
-    return selectMostFrequent([...distant, ...listSplits(word)], word, minFrequency);
+    const unchanged = { words: null, score: frequency * FREQUENCY_FACTOR };
+    const oneEdit = selectBest(unchanged, findNeighbors(word, 1), word, 1);
+    const isFinal = oneEdit.score >= FREQUENCY_FACTOR || word.length < MIN_LENGTH_FOR_TWO_EDITS;
+    if (isFinal) return oneEdit.words;
+    const distant = [...findNeighbors(word, 2), ...listSplits(word)];
+    return selectBest(oneEdit, distant, word, SECOND_EDIT_WEIGHT).words;
   };
 }

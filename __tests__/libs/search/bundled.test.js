@@ -125,6 +125,14 @@ test('related entries repeat no match and no suggestion', () => {
   });
 });
 
+test.each([
+  ['fuschia', 'fuchsia'],
+  ['biege', 'beige'],
+  ['forrest green', 'forest green']
+])('%j is corrected to %j', (text, expected) => {
+  expect(library.search({ text }).correction).toBe(expected);
+});
+
 test.each([{}, { text: 'sea' }, { text: 'bed' }, { hex: '0f8' }, { moods: ['calm', 'bold'] }])(
   'the pages of %j concatenate to one ranking',
   (query) => {

@@ -40,6 +40,8 @@ describe.each(['astronaut', 'chelsea', 'coffee', 'rocket'])('the photo %s', (nam
   test.each([
     [230, 30, 40],
     [20, 170, 180],
+    [0, 150, 160],
+    [0, 128, 128],
     [250, 210, 20]
   ])('in gray, gives up an accent of %i %i %i on 2%% of it', (r, g, b) => {
     const random = seededRandom(r);

@@ -5,8 +5,9 @@ import { LAB_UNIT, squaredDistance } from './pixels.js';
 /** The smallest difference that an eye notices, about 2.3 ΔE. */
 const JUST_NOTICEABLE = (2.3 * LAB_UNIT) ** 2;
 
-const ACCENT_GAP = (28 * LAB_UNIT) ** 2;
-const MIN_ACCENT_SHARE = 0.012;
+/** Below the chroma of teal, the saturated color that is nearest to gray in Lab. */
+const ACCENT_GAP = (22 * LAB_UNIT) ** 2;
+const MIN_ACCENT_SHARE = 0.01;
 const MIN_COUNT_WITH_ACCENT = 4;
 
 const isFar = (first, second) => squaredDistance(first, second) > ACCENT_GAP;

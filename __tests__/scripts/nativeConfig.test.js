@@ -31,6 +31,7 @@ test('iOS requests only the camera and the photo library, and explains each', ()
   );
   expect(Object.fromEntries(descriptions)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('to pull colors'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('Save Image'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('to pull a palette')
   });
 });

@@ -26,7 +26,8 @@ const getShapesFilledWith = (scope, hex) => scope.locator(`path[fill="${hex}"]`)
 async function openExportSheet(page) {
   await grantPro(page);
   await button(page, 'Export image').click();
-  await expect(button(page, 'Share PNG')).toBeVisible();
+  // The last row is fully in view once the sheet has slid in. An earlier click can miss its target.
+  await expect(page.getByRole('dialog').getByRole('button').last()).toBeInViewport({ ratio: 1 });
 }
 
 async function sharePng(page) {

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { companionFor, hexesOf } from '../libs/palette/index.js';
-import { cycleRole, paintFor } from '../libs/roles/index.js';
+import { cycleRole, createPaint } from '../libs/roles/index.js';
 import { services } from './services.js';
 
 const AUTOMATIC = {};
@@ -13,7 +13,7 @@ export default function useRoles(slots) {
 
   const paint = useMemo(() => {
     const hexes = colors.split(',');
-    return paintFor(hexes.length > 1 ? hexes : [colors, companionFor(colors)], chosen);
+    return createPaint(hexes.length > 1 ? hexes : [colors, companionFor(colors)], chosen);
   }, [colors, chosen]);
 
   function cycle(role) {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { PRO_FEATURES } from '../constants/proFeatures.js';
-import { CATEGORIES, scenesIn } from '../scenes/index.js';
+import { CATEGORIES, getScenesByCategory } from '../scenes/index.js';
 import useProGate from './useProGate.js';
 
 // Module state, so that the next palette opens in the same scene and the two can be compared.
@@ -22,7 +22,7 @@ export default function useSceneChoice() {
   const category = useSceneStore((state) => state.category);
   const selectedId = useSceneStore((state) => state.sceneIdByCategory[state.category]);
 
-  const scenes = scenesIn(category);
+  const scenes = getScenesByCategory(category);
   const isLocked = (scene) => locked && !scene.isFree;
   const unlockedScenes = scenes.filter((scene) => !isLocked(scene));
 

@@ -54,4 +54,5 @@ export const SCENES = CATEGORIES.flatMap((category) =>
   }))
 );
 
-export const scenesIn = (category) => SCENES.filter((scene) => scene.category === category);
+export const getScenesByCategory = (category) =>
+  SCENES.filter((scene) => scene.category === category);

@@ -3,10 +3,10 @@ import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import svgpath from 'svgpath';
 import '../../i18n.js';
-import { letteringFor } from '../../libs/lettering/index.js';
-import { paintFor } from '../../libs/roles/index.js';
+import { createLettering } from '../../libs/lettering/index.js';
+import { createPaint } from '../../libs/roles/index.js';
 import Artwork from '../../scenes/Artwork.js';
-import { CATEGORIES, SCENES, scenesIn } from '../../scenes/index.js';
+import { CATEGORIES, SCENES, getScenesByCategory } from '../../scenes/index.js';
 import { openTypefaces } from '../support/typefaces.js';
 
 const faces = openTypefaces();
@@ -18,7 +18,7 @@ const flattenTree = (node) => [node, ...(node.children ?? []).flatMap(flattenTre
 /** Renders a scene and returns its native views as `{ type, ...props }`. */
 function renderViews(sceneId, { hexes = TWO_COLORS, title = 'Harbor', view = 'typical' }) {
   const scene = SCENES.find(({ id }) => id === sceneId);
-  const look = { paint: paintFor(hexes), lettering: letteringFor(faces, title), view };
+  const look = { paint: createPaint(hexes), lettering: createLettering(faces, title), view };
   render(<Artwork scene={scene} look={look} size={80} quality="thumbnail" />);
   return flattenTree(screen.toJSON()).map(({ type, props }) => ({ type, ...props }));
 }
@@ -38,7 +38,12 @@ const isGray = (argb) => (argb & 0xffffff) === (argb & 0xff) * 0x010101;
 test('each of the five categories has four scenes, of which one is free', () => {
   expect(CATEGORIES).toEqual(['interface', 'branding', 'packaging', 'chart', 'poster']);
   for (const category of CATEGORIES) {
-    expect(scenesIn(category).map(({ isFree }) => isFree)).toEqual([true, false, false, false]);
+    expect(getScenesByCategory(category).map(({ isFree }) => isFree)).toEqual([
+      true,
+      false,
+      false,
+      false
+    ]);
   }
 });
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { SYSTEM_FACE, isRightToLeft, letteringFor } from '../../libs/lettering/index.js';
+import { SYSTEM_FACE, isRightToLeft, createLettering } from '../../libs/lettering/index.js';
 import { openTypefaces } from '../support/typefaces.js';
 
 const faces = openTypefaces();
 const TOLERANCE = 1e-6;
 
 function fitTitle(title, { face = 'serif', isUppercase = false, width = 260, height = 96 } = {}) {
-  return letteringFor(faces, title).fitTitle(face, isUppercase, 0, width, height, 54);
+  return createLettering(faces, title).fitTitle(face, isUppercase, 0, width, height, 54);
 }
 
 const anyTitle = fc
@@ -31,7 +31,7 @@ describe('fitting a title', () => {
   test('stays inside the box', () => {
     assertForAnyTitle((title, options) => {
       const { lines, size, height } = fitTitle(title, options);
-      const typeface = letteringFor(faces, title).faceFor(options.face, lines.join(''));
+      const typeface = createLettering(faces, title).faceFor(options.face, lines.join(''));
       const widths = lines.map((line) => typeface.widthOf(line, 0) * size);
       expect(Math.max(...widths)).toBeLessThanOrEqual(options.width + TOLERANCE);
       expect(height).toBeLessThanOrEqual(options.height + TOLERANCE);
@@ -82,7 +82,7 @@ describe('typeface fallback', () => {
     ['Inter', 'Привет', faces.bold],
     ['the system font', '東京の夜', SYSTEM_FACE]
   ])('selects %s for "%s"', (_, title, expected) => {
-    expect(letteringFor(faces, title).faceFor('serif', title)).toBe(expected);
+    expect(createLettering(faces, title).faceFor('serif', title)).toBe(expected);
   });
 });
 

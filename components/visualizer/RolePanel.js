@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
 import { inkFor } from '../../libs/color/index.js';
-import { ROLES, hardToReadOn } from '../../libs/roles/index.js';
+import { ROLES, findIllegibleGrounds } from '../../libs/roles/index.js';
 import { simulateVision } from '../../libs/vision/index.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
@@ -23,7 +23,7 @@ export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, v
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   const swatchWidth = Math.floor(width / columnCount);
   const isMixed = (role) => !paint.hexes.includes(paint[role]);
-  const faults = hardToReadOn(paint);
+  const illegibleGrounds = findIllegibleGrounds(paint);
 
   return (
     <>
@@ -31,19 +31,19 @@ export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, v
         <View style={styles.swatches}>
           {ROLES.map((role) => {
             const [name, hex] = [t(`visualizer.roles.${role}`), paint[role]];
-            const seen = simulateVision(hex, view);
+            const simulatedHex = simulateVision(hex, view);
             return (
               <Tappable
                 key={role}
                 label={t(isMixed(role) ? 'visualizer.mixedRole' : 'visualizer.role', { name, hex })}
                 accessibilityHint={t('visualizer.roleHint')}
                 onPress={() => cycle(role)}
-                style={[styles.swatch, { width: swatchWidth, backgroundColor: seen }]}
+                style={[styles.swatch, { width: swatchWidth, backgroundColor: simulatedHex }]}
               >
-                <AppText variant="label" color={inkFor(seen)} style={styles.name}>
+                <AppText variant="label" color={inkFor(simulatedHex)} style={styles.name}>
                   {name}
                 </AppText>
-                <AppText variant="tiny" color={inkFor(seen)} tabular>
+                <AppText variant="tiny" color={inkFor(simulatedHex)} tabular>
                   {isMixed(role) ? t('visualizer.mixedHex', { hex }) : hex}
                 </AppText>
               </Tappable>
@@ -51,7 +51,7 @@ export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, v
           })}
         </View>
         <View style={styles.caption}>
-          <View style={styles.words}>
+          <View style={styles.hint}>
             <AppText variant="label">{t('visualizer.tapRole')}</AppText>
             {ROLES.some(isMixed) && (
               <AppText variant="tiny" tone="muted">
@@ -69,10 +69,12 @@ export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, v
           />
         </View>
       </Panel>
-      {faults.length > 0 && (
+      {illegibleGrounds.length > 0 && (
         <Notice
           tone="warning"
-          message={t(`visualizer.hardToRead.${faults.length > 1 ? 'both' : faults[0]}`)}
+          message={t(
+            `visualizer.hardToRead.${illegibleGrounds.length > 1 ? 'both' : illegibleGrounds[0]}`
+          )}
         />
       )}
     </>
@@ -93,5 +95,5 @@ const useStyles = themed(({ colors, fonts, space }) => ({
   },
   name: { fontFamily: fonts.semibold },
   caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
-  words: { flex: 1, paddingVertical: space.xs }
+  hint: { flex: 1, paddingVertical: space.xs }
 }));

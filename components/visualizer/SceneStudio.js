@@ -6,7 +6,7 @@ import { PRO_FEATURES } from '../../constants/proFeatures.js';
 import useProGate from '../../hooks/useProGate.js';
 import useRoles from '../../hooks/useRoles.js';
 import useTheme, { themed } from '../../hooks/useTheme.js';
-import { letteringFor } from '../../libs/lettering/index.js';
+import { createLettering } from '../../libs/lettering/index.js';
 import { TYPICAL_VISION } from '../../libs/vision/index.js';
 import Button from '../Button.js';
 import Screen from '../Screen.js';
@@ -42,7 +42,7 @@ export default function SceneStudio({ title, slots, faces }) {
   const [isExporting, setIsExporting] = useState(false);
 
   const { paint } = roles;
-  const lettering = useMemo(() => letteringFor(faces, title), [faces, title]);
+  const lettering = useMemo(() => createLettering(faces, title), [faces, title]);
   const look = useMemo(() => ({ paint, lettering, view }), [paint, lettering, view]);
 
   // Pro expired while the export sheet was open.

@@ -28,7 +28,7 @@ export const unusedColors = (hexes, taken) =>
   hexes.filter((hex) => gapFrom(hex, taken) > SAME_COLOR);
 
 /** For a palette that has run out: the tint or shade of `hexes` that is least like those in use. */
-export function fillInTone(hexes, { background, surface }, used) {
+export function deriveExtraColor(hexes, { background, surface }, used) {
   const taken = [background, surface, ...used];
   const tones = hexes.flatMap((hex) => [
     ...TINTS.map((amount) => lightenColor(hex, amount)),
@@ -43,7 +43,7 @@ function backgroundFor(hexes) {
   return bestBy(hexes, (hex) => direction * lightnessOf(hex) - chromaOf(hex) / 2);
 }
 
-function surfaceFor(background, spare) {
+function selectSurface(background, spare) {
   const ink = inkFor(background);
   const neighbors = spare.filter(
     (hex) =>
@@ -79,7 +79,7 @@ function brandColorsFor(hexes, page) {
   const freshness = (hex) => novelty(hex, taken()) * (hex === text ? 0.3 : 1);
   for (const role of BRAND_ROLES) {
     const spare = unusedColors(hexes, taken());
-    if (spare.length === 0) used.push(fillInTone(hexes, page, used));
+    if (spare.length === 0) used.push(deriveExtraColor(hexes, page, used));
     else used.push(bestBy(spare, role === 'primary' ? presence : freshness));
   }
   return used;
@@ -87,7 +87,7 @@ function brandColorsFor(hexes, page) {
 
 function groundsAndText(hexes, chosen) {
   const background = chosen.background ?? backgroundFor(hexes);
-  const surface = chosen.surface ?? surfaceFor(background, unusedColors(hexes, [background]));
+  const surface = chosen.surface ?? selectSurface(background, unusedColors(hexes, [background]));
   // No one color reads on both a light and a dark ground; the surface then finds its own ink.
   const grounds = inkFor(surface) === inkFor(background) ? [background, surface] : [background];
   return { background, surface, text: chosen.text ?? textFor(hexes, grounds) };

@@ -1,6 +1,6 @@
 import { BLACK, colorDistance, contrastRatio, inkFor } from '../color/index.js';
 import { memoize } from '../memoize.js';
-import { assignRoles, fillInTone, unusedColors } from './assign.js';
+import { assignRoles, deriveExtraColor, unusedColors } from './assign.js';
 import { DISPLAY_RATIO, TEXT_RATIO, bestBy, legibleTone } from './legibility.js';
 import { lightnessOf, mix } from './tones.js';
 
@@ -11,7 +11,7 @@ const CLEAR_SHAPE = 9;
 
 const roundAndRound = (items) => (index) => items[index % items.length];
 
-function inksFor(hexes, { background, surface, text }, isTextChosen) {
+function createTextColorGetters(hexes, { background, surface, text }, isTextChosen) {
   const candidates = [text, surface, ...hexes];
   const lightest = bestBy(candidates, lightnessOf);
   const darkest = bestBy(candidates, (hex) => -lightnessOf(hex));
@@ -21,7 +21,7 @@ function inksFor(hexes, { background, surface, text }, isTextChosen) {
    * a tint or shade of one. Only light text gets the lower `isLarge` minimum: at 3:1, dark text on a
    * mid-tone passes WCAG but is visibly weak.
    */
-  const inkOn = memoize((ground, isLarge) => {
+  const getTextColor = memoize((ground, isLarge) => {
     // A text color that the user set is shown as it is, even where it is hard to read.
     if (isTextChosen && (ground === background || ground === surface)) return text;
     const ratio = (hex) => contrastRatio(hex, ground);
@@ -33,13 +33,13 @@ function inksFor(hexes, { background, surface, text }, isTextChosen) {
   });
 
   return {
-    inkOn,
+    getTextColor,
     /** Ink for captions: as quiet as it can be and still pass. */
-    softInkOn: memoize(
+    getMutedTextColor: memoize(
       (ground) =>
-        SOFTENING.map((amount) => mix(inkOn(ground), ground, amount)).find(
+        SOFTENING.map((amount) => mix(getTextColor(ground), ground, amount)).find(
           (hex) => contrastRatio(hex, ground) >= TEXT_RATIO
-        ) ?? inkOn(ground)
+        ) ?? getTextColor(ground)
     ),
     /** `hex` as lettering on `ground`, deepened or lightened only if it would not read. */
     tintOn: memoize((ground, hex, isLarge) =>
@@ -52,13 +52,13 @@ function inksFor(hexes, { background, surface, text }, isTextChosen) {
  * All that a scene paints with. Beside the roles and the inks, `colors` is the three brand roles
  * and then the rest of the palette, and `series` is the same, made up to five with tints for charts.
  */
-export function paintFor(hexes, chosen = {}) {
+export function createPaint(hexes, chosen = {}) {
   const roles = assignRoles(hexes, chosen);
   const { background, surface, primary, secondary, accent } = roles;
   const colors = [primary, secondary, accent];
   colors.push(...unusedColors([...new Set(hexes)], [background, surface, ...colors]));
   const series = [...colors];
-  while (series.length < MIN_SERIES) series.push(fillInTone(colors, roles, series));
+  while (series.length < MIN_SERIES) series.push(deriveExtraColor(colors, roles, series));
 
   const showingOn = (ground, choices) => {
     const others = unusedColors(choices, [ground]);
@@ -69,7 +69,7 @@ export function paintFor(hexes, chosen = {}) {
 
   return {
     ...roles,
-    ...inksFor(hexes, roles, Boolean(chosen.text)),
+    ...createTextColorGetters(hexes, roles, Boolean(chosen.text)),
     hexes,
     colors,
     series,
@@ -92,7 +92,7 @@ export function paintFor(hexes, chosen = {}) {
 }
 
 /** The roles, of background and surface, on which a scene's text falls short of AA. */
-export const hardToReadOn = (paint) =>
+export const findIllegibleGrounds = (paint) =>
   ['background', 'surface'].filter(
-    (role) => contrastRatio(paint.inkOn(paint[role]), paint[role]) < TEXT_RATIO
+    (role) => contrastRatio(paint.getTextColor(paint[role]), paint[role]) < TEXT_RATIO
   );

@@ -89,9 +89,18 @@ function Door({ paint, copy, glass }) {
     <Box at={[470, 350, 144, 338]} fill={fill}>
       <Shape d={arch(22, 44, 100, 168)} fill={glass} stroke={shift(fill, -0.1)} width={3} />
       <Rule d="M48 122L72 98L96 122" on={glass} opacity={0.7} />
-      <Pill at={[36, 120, 72, 28]} fill={paint.inkOn(glass)} size={12} caps text={copy.open} />
+      <Pill
+        at={[36, 120, 72, 28]}
+        fill={paint.getTextColor(glass)}
+        size={12}
+        caps
+        text={copy.open}
+      />
       <Shape d={rect(22, 256, 100, 60)} stroke={shift(fill, -0.1)} width={3} />
-      <Shape d={rect(48, 228, 48, 12, 2) + rect(128, 178, 6, 52, 3)} fill={paint.inkOn(fill)} />
+      <Shape
+        d={rect(48, 228, 48, 12, 2) + rect(128, 178, 6, 52, 3)}
+        fill={paint.getTextColor(fill)}
+      />
       <Shape d={rect(0, 0, 7, 338)} fill={BLACK} opacity={0.16} />
     </Box>
   );
@@ -160,7 +169,11 @@ export default function Shopfront({ paint, copy }) {
       <Door paint={paint} copy={copy} glass={glass} />
       <Box at={[458, 686, 168, 18]} r={2} fill={shift(street, 0.08)} lift={4} />
       <Awning colors={[secondary, surface]} />
-      <Shape d="M652 166H776M700 166V196M750 166V196" stroke={paint.inkOn(background)} width={4} />
+      <Shape
+        d="M652 166H776M700 166V196M750 166V196"
+        stroke={paint.getTextColor(background)}
+        width={4}
+      />
       <Seal at={[725, 238]} radius={54} fill={accent} text={copy.sign} lift={10} />
       {[-26, 22, -4].map((turn, index) => (
         <Sprig

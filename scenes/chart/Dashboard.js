@@ -42,7 +42,8 @@ const ORDERS = [
 
 function Figure({ paint, index, figure: [name, value, change] }) {
   const fill = [paint.secondary, paint.surface, paint.surface][index];
-  const stroke = index === 0 ? paint.inkOn(fill) : paint.tintOn(fill, paint.nth(index - 1), true);
+  const stroke =
+    index === 0 ? paint.getTextColor(fill) : paint.tintOn(fill, paint.nth(index - 1), true);
   return (
     <Box at={[124 + index * 220, 116, 204, 124]} r={18} fill={fill} lift={6}>
       <Label at={[20, 32]} size={13} text={name} />
@@ -81,7 +82,11 @@ function Revenue({ paint, copy }) {
       <Shape d={curve(points)} stroke={color(0)} width={4.5} />
       <Rule d={`M${x} ${y}V224`} opacity={0.35} />
       <Shape d={circle(x, y, 7)} fill={paint.surface} stroke={color(0)} width={4} />
-      <Pill at={[x - 40, y - 46, 80, 30]} fill={paint.inkOn(paint.surface)} text={copy.peak} />
+      <Pill
+        at={[x - 40, y - 46, 80, 30]}
+        fill={paint.getTextColor(paint.surface)}
+        text={copy.peak}
+      />
       {copy.months.map((month, index) => (
         <Label
           key={month}

@@ -23,14 +23,16 @@ const WEEKS = 52;
 const HUB = 86;
 const REACH = 176;
 
-function cropIn(week, crop, crops) {
+function getCropWeight(week, crop, crops) {
   const season = Math.cos((week / WEEKS - 0.24 - (crop / crops) * 0.84) * 2 * Math.PI);
   return 0.13 + Math.max(0, season) ** 3 * (1 + 0.22 * Math.sin(week * 1.7 + crop * 2));
 }
 
 /** For each crop, its share of every week's bar. */
 function barsFor(crops) {
-  const weeks = range(WEEKS).map((week) => range(crops).map((crop) => cropIn(week, crop, crops)));
+  const weeks = range(WEEKS).map((week) =>
+    range(crops).map((crop) => getCropWeight(week, crop, crops))
+  );
   const scale = REACH / Math.max(...weeks.map(sumOf));
   const radius = (week, count) => HUB + sumOf(weeks[week].slice(0, count)) * scale;
   const angle = (week) => (week * 360) / WEEKS;

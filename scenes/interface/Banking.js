@@ -85,7 +85,7 @@ function Spending({ paint, copy }) {
       <Label at={[146, 81]} size={16} face="bold" align="middle" text={copy.spending} />
       <Label at={[22, 126]} size={13} text={copy.period} />
       <Label at={[21, 167]} size={39} face="round" text={copy.spent} />
-      <Shape d={times(7, bar)} fill={mix(primary, paint.inkOn(primary), 0.24)} />
+      <Shape d={times(7, bar)} fill={mix(primary, paint.getTextColor(primary), 0.24)} />
       <Shape d={bar(4)} fill={paint.foilsFor(primary)(0)} />
       <Pill at={[155, 188, 56, 27]} fill={surface} size={12} text={copy.peak} />
       {copy.days.map((day, index) => (

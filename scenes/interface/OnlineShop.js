@@ -22,7 +22,7 @@ import Vase from '../props/Vase.js';
 function Hero({ paint, copy }) {
   const { primary, surface } = paint;
   const color = paint.shapesOn(primary);
-  const stem = paint.inkOn(color(0));
+  const stem = paint.getTextColor(color(0));
   return (
     <Box at={[0, 106, 712, 330]} fill={primary}>
       <Label at={[36, 58]} size={11.5} caps text={copy.eyebrow} />

@@ -124,12 +124,12 @@ export default function Widgets({ paint, copy }) {
       <Box at={[360, 354, 188, 188]} r={30} fill={primary} lift={12}>
         <Label at={[22, 38]} size={14} text={copy.sleep} />
         <Label at={[21, 72]} size={31} face="round" text={copy.slept} />
-        <Shape d={times(6, night)} fill={mix(primary, paint.inkOn(primary), 0.35)} />
-        <Shape d={night(6)} fill={paint.inkOn(primary)} />
+        <Shape d={times(6, night)} fill={mix(primary, paint.getTextColor(primary), 0.35)} />
+        <Shape d={night(6)} fill={paint.getTextColor(primary)} />
       </Box>
       <Box at={[568, 354, 188, 188]} r={30} fill={accent} lift={12}>
         <Pictogram at={[42, 43]} name="sun" size={40} />
-        <Box at={[106, 26, 60, 34]} r={17} fill={paint.inkOn(accent)} />
+        <Box at={[106, 26, 60, 34]} r={17} fill={paint.getTextColor(accent)} />
         <Shape d={circle(149, 43, 13)} fill={accent} />
         <Label at={[21, 136]} size={42} face="round" text={copy.brightness} />
         <Label at={[22, 162]} size={14} text={copy.lamp} />

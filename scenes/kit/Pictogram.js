@@ -10,7 +10,6 @@ const OUTLINED = {
   back: 'M3-7L-4 0L3 7',
   plus: 'M0-8V8M-8 0H8',
   swap: 'M-8-4H8L4-8M8 4H-8L-4 8',
-  check: 'M-7 0L-2 5L7-5',
   bell: 'M-8 6H8L6 2V-3A6 6 0 0 0 -6-3V2ZM-2 10H2',
   bag: 'M-7-4H7L8 9H-8ZM-3-1V-6A3 3 0 0 1 3-6V-1',
   cup: 'M-8-5H5V2A6 6 0 0 1 -1 8H-2A6 6 0 0 1 -8 2ZM5-3H7A3 3 0 0 1 7 3H5',

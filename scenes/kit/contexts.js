@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-/** The role colors and ink functions; see libs/roles/paint.js. */
+/** The role colors and the functions that derive colors from them; see libs/roles/paint.js. */
 export const PaintContext = createContext(null);
 
 /**

@@ -13,5 +13,5 @@ export default function useInk({ on, soft, tint, isLogotype }, size) {
   const ground = on ?? under;
   const isLarge = size >= (isLogotype ? LARGE_LOGOTYPE : LARGE_TYPE);
   if (tint) return paint.tintOn(ground, tint, isLarge);
-  return soft ? paint.softInkOn(ground) : paint.inkOn(ground, isLarge);
+  return soft ? paint.getMutedTextColor(ground) : paint.getTextColor(ground, isLarge);
 }

@@ -83,7 +83,7 @@ function Pouch({ paint, at, scale, fill, roastIndex, copy }) {
           <Rule d={`M16 59H200${times(5, (n) => circle(20 + n * 13, 73, 4))}`} opacity={0.4} />
           <Shape
             d={times(ROAST_LEVELS[roastIndex], (n) => circle(20 + n * 13, 73, 4.5))}
-            fill={paint.inkOn(paint.surface)}
+            fill={paint.getTextColor(paint.surface)}
           />
           <Label at={[200, 77]} size={10} face="bold" align="end" text={copy.weight} />
         </Box>

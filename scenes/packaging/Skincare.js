@@ -53,7 +53,7 @@ function Carton({ paint, copy }) {
         <Brand at={[18, 24, 144, 78]} size={32} face="serif" align="middle" />
         <Solid d={arch(28, 116, 124, 176)} fill={window}>
           <Shape d={circle(116, 168, 24)} fill={paint.shapesOn(primary)(0)} />
-          <Sprig at={[82, 298]} scale={0.7} turn={-4} fill={paint.inkOn(window)} />
+          <Sprig at={[82, 298]} scale={0.7} turn={-4} fill={paint.getTextColor(window)} />
         </Solid>
         <Label at={[90, 326]} size={20} face="italic" align="middle" text={copy.serum} />
         <Label at={[90, 350]} size={9} align="middle" caps text={copy.serumSize} />
@@ -99,7 +99,7 @@ function Tube({ paint, copy }) {
         />
         <Brand at={[-56, 48, 112, 66]} size={26} face="serif" align="middle" />
         <Label at={[0, 138]} size={9} align="middle" caps text={copy.cream} />
-        <Sprig at={[-3, 268]} scale={0.46} fill={paint.inkOn(accent)} />
+        <Sprig at={[-3, 268]} scale={0.46} fill={paint.getTextColor(accent)} />
       </Solid>
     </Place>
   );

@@ -103,7 +103,7 @@ export default function Concert({ paint, copy }) {
           <Shape
             key={ring}
             d={circle(160, 306, 100 - ring * 24)}
-            fill={ring % 2 ? secondary : paint.inkOn(secondary)}
+            fill={ring % 2 ? secondary : paint.getTextColor(secondary)}
           />
         ))}
       </Box>

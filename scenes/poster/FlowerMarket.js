@@ -40,7 +40,7 @@ const GLASS = down(fade(WHITE, 0.22, 0.08));
 
 function Bouquet({ paint, ground }) {
   const color = paint.shapesOn(ground);
-  const green = mix(ground, paint.inkOn(ground), 0.85);
+  const green = mix(ground, paint.getTextColor(ground), 0.85);
   const heart = (index) => paint.foilsFor(color(index))(0);
   const petals = chalk(paint);
   return (

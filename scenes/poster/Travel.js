@@ -88,9 +88,9 @@ function Landscape({ paint }) {
       />
       <Shape
         d={`M204 400Q244 408 284 400Q276 414 262 414H226Q212 414 204 400Z${circle(244, 381, 4.5)}${arch(238, 386, 12, 20)}`}
-        fill={paint.inkOn(lake)}
+        fill={paint.getTextColor(lake)}
       />
-      <Shape d="M256 384L232 420" stroke={paint.inkOn(lake)} width={2} />
+      <Shape d="M256 384L232 420" stroke={paint.getTextColor(lake)} width={2} />
       <Shape
         d={`M0 410Q90 414 180 460H0ZM310 460Q370 428 420 424V460Z${pine(34, 420, 190)}${pine(88, 432, 124)}${pine(392, 434, 140)}${pine(352, 448, 80)}`}
         fill={forest}
@@ -109,7 +109,7 @@ function LuggageTag({ paint, copy }) {
         <Label at={[42, 102]} size={48} face="poster" align="middle" text={copy.platform} />
         <Shape
           d={times(14, (n) => rect(14 + n * 4.1, 116, 1 + ((n * n) % 3), 20))}
-          fill={paint.inkOn(paint.primary)}
+          fill={paint.getTextColor(paint.primary)}
         />
       </Box>
     </Place>

@@ -5,7 +5,7 @@ const SCREEN = [9, 9, 292, 632];
 /** A phone of 310 × 650, whose children are drawn on its screen. */
 export default function Phone({ paint, at, turn, fill, time, children }) {
   const body = graphite(paint);
-  const ink = paint.inkOn(fill);
+  const ink = paint.getTextColor(fill);
   const signal = times(4, (n) => rect(218 + n * 5, 27 - n * 2.4, 3.2, 4 + n * 2.4, 1));
   return (
     <Box

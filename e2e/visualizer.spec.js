@@ -26,8 +26,7 @@ const getShapesFilledWith = (scope, hex) => scope.locator(`path[fill="${hex}"]`)
 async function openExportSheet(page) {
   await grantPro(page);
   await button(page, 'Export image').click();
-  // The last row is fully in view once the sheet has slid in. An earlier click can miss its target.
-  await expect(page.getByRole('dialog').getByRole('button').last()).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Share PNG')).toBeVisible();
 }
 
 async function sharePng(page) {

@@ -168,7 +168,7 @@ export default function Shopfront({ paint, copy }) {
       <ShopWindow paint={paint} copy={copy} glass={glass} />
       <Door paint={paint} copy={copy} glass={glass} />
       <Box at={[458, 686, 168, 18]} r={2} fill={shift(street, 0.08)} lift={4} />
-      <Awning colors={[secondary, surface]} />
+      <Awning colors={[secondary, getLightNeutral(paint)]} />
       <Shape
         d="M652 166H776M700 166V196M750 166V196"
         stroke={paint.getTextColor(background)}

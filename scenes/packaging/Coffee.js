@@ -123,7 +123,7 @@ export default function Coffee({ paint, copy }) {
   return (
     <>
       <Room horizon={590} floor={apart(background, 0.07)}>
-        <Shape d={circle(470, 360, 300)} fill={blendKeepingHue(background, paint.accent, 0.2)} />
+        <Shape d={circle(470, 360, 300)} fill={blendKeepingHue(background, paint.accent, 0.28)} />
         <Sprig at={[850, 300]} turn={-48} scale={1.9} fill={BLACK} opacity={0.06} />
       </Room>
       <Pouch

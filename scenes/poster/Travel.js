@@ -75,7 +75,7 @@ function Landscape({ paint }) {
       <Shape d={SNOW} fill={light} />
       <Shape d={PEAK_SHADE} fill={BLACK} opacity={0.18} />
       <Box at={[0, SHORE, 420, 130]} fill={lake} />
-      <Shape d={PEAK} fill={peak} opacity={0.35} matrix={[1, 0, 0, -0.5, 0, SHORE * 1.5 + 0.5]} />
+      <Shape d={PEAK} fill={shift(lake, -0.09)} matrix={[1, 0, 0, -0.5, 0, SHORE * 1.5 + 0.5]} />
       <Shape
         d={times(30, (n) => pine(n * 14.5, SHORE, 20 + ((n * 7) % 5) * 3))}
         fill={mix(forest, hills, 0.2)}

@@ -88,7 +88,9 @@ async function checkFile(page, bytes, expected) {
   }
 
   const { width, height } = artwork.drawing;
-  const toPixels = (length) => Math.ceil((length * LONG_EDGE) / Math.max(width, height));
+  // Chromium downsamples a bitmap differently inside a pattern, so bitmaps are compared larger.
+  const longEdge = artwork.warnings.includes('images') ? 2 * LONG_EDGE : LONG_EDGE;
+  const toPixels = (length) => Math.ceil((length * longEdge) / Math.max(width, height));
   const renderSvg = (svg) =>
     renderImage(page, svg, { width: toPixels(width), height: toPixels(height) });
   const originalPixels = await renderSvg(bytes);

@@ -67,7 +67,8 @@ const scaleNumberList = (list, factor) => list.replace(/\S+/g, (number) => numbe
 
 function renderNode({ node, ...options }) {
   const Component = COMPONENTS[node.tag];
-  const props = resolveNodeProps(node, options.colors, options.idPrefix);
+  const { maskType, ...props } = resolveNodeProps(node, options.colors, options.idPrefix);
+  if (maskType) props.style = { maskType };
   if (props.stdDeviation && BLUR_UNITS_PER_POINT) {
     const factor = node.userScale * options.pointsPerUnit * BLUR_UNITS_PER_POINT;
     props.stdDeviation = scaleNumberList(props.stdDeviation, factor);

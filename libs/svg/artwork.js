@@ -1,5 +1,6 @@
 import { normalizeHex } from '../color/index.js';
 import { CodedError } from '../errors.js';
+import { memoize } from '../memoize.js';
 import { decodeText } from '../text/index.js';
 import { createCascade } from './css/cascade.js';
 import { readDrawing } from './drawing/index.js';
@@ -71,9 +72,10 @@ export function readArtwork(bytes) {
 
 /** The file with each source color replaced. One that is absent or maps to itself is untouched. */
 export function recolorArtwork({ sourceColors, template }, colors) {
+  const normalizeTarget = memoize(normalizeHex);
   const changes = {};
   for (const source of sourceColors) {
-    const color = normalizeHex(colors[source] ?? source);
+    const color = normalizeTarget(colors[source] ?? source);
     if (!color) throw new CodedError('invalidColor', `"${colors[source]}" is not a valid HEX.`);
     if (color !== source) changes[source] = color;
   }

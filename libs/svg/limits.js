@@ -8,6 +8,8 @@ export const MAX_NESTING = 256;
 export const MAX_ENTITY_GROWTH = 4 * MEGABYTE;
 /** Counts every copy that `use` and markers make. */
 export const MAX_ELEMENTS = 150_000;
+/** Counts a mask, clip path or pattern once for every reference to it. */
+export const MAX_DRAW_CALLS = 10 * MAX_ELEMENTS;
 export const MAX_SELECTOR_TESTS = 2_000_000;
 /** Each previewed shape is a native view. The SVG export has no such limit. */
 export const MAX_PREVIEW_SHAPES = 20_000;

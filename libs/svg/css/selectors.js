@@ -19,6 +19,9 @@ const adapter = {
 
 const [ID_WEIGHT, CLASS_WEIGHT, TAG_WEIGHT] = [1e6, 1e3, 1];
 const ANY = '*';
+const SIBLING_SELECTOR = /[~+]|:nth-|-of-type/;
+// A sibling selector scans the element's siblings; this many of them cost as much as one test.
+const SIBLINGS_PER_TEST = 16;
 
 /** "#id", ".class" or a tag name for a simple selector; css-what marks the first two "quirks". */
 function keyOf({ type, name, value, ignoreCase }) {
@@ -62,19 +65,22 @@ function readSelectorList(text) {
 export function indexRules(rules) {
   const index = new Map();
   rules.forEach(({ selector: text, declarations }, order) => {
+    const scansSiblings = SIBLING_SELECTOR.test(text);
     for (const selector of readSelectorList(text)) {
       if (!index.has(selector.key)) index.set(selector.key, []);
-      index.get(selector.key).push({ ...selector, declarations, order });
+      index.get(selector.key).push({ ...selector, declarations, order, scansSiblings });
     }
   });
 
-  let tests = 0;
+  let testCount = 0;
   return function rulesFor(element) {
     const matched = [];
     if (index.size === 0) return matched;
+    const siblingCount = element.parent?.children.length ?? 0;
     const collect = (key) =>
       index.get(key)?.forEach((rule) => {
-        if (++tests > MAX_SELECTOR_TESTS) throw refusal('tooManyRules');
+        testCount += rule.scansSiblings ? 1 + siblingCount / SIBLINGS_PER_TEST : 1;
+        if (testCount > MAX_SELECTOR_TESTS) throw refusal('tooManyRules');
         if (!rule.matches || rule.matches(element)) matched.push(rule);
       });
     const { id, class: classes } = element.attributes;

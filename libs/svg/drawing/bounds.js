@@ -52,10 +52,10 @@ function listExtremePoints(points) {
   return [points[0], points[points.length - 1], ...parameters.map((t) => evaluateCurve(points, t))];
 }
 
-function measureShape({ tag, props: { d, x, y, width, height, cx, cy, rx, ry } }) {
-  if (tag === 'path') {
-    return enclosePoints(segmentsOf(d).flatMap(({ points }) => listExtremePoints(points)));
-  }
+const measurePath = (pathData) =>
+  enclosePoints(segmentsOf(pathData).flatMap(({ points }) => listExtremePoints(points)));
+
+function measureBasicShape({ tag, props: { x, y, width, height, cx, cy, rx, ry } }) {
   if (tag === 'ellipse') return { x: cx - rx, y: cy - ry, width: 2 * rx, height: 2 * ry };
   return tag === 'rect' || tag === 'image' ? { x, y, width, height } : undefined;
 }
@@ -72,6 +72,7 @@ const inflateBox = ({ x, y, width, height }, amount) => ({
  * 8.10), or undefined if it has none. Text is not measured, since that requires font metrics.
  */
 export function createBoundsReader({ includesStroke }) {
+  const getPathBounds = memoize(measurePath);
   const getBounds = memoize((node) => {
     if (node.tag === 'g') {
       const measurable = node.children.filter((child) => getBounds(child));
@@ -79,7 +80,7 @@ export function createBoundsReader({ includesStroke }) {
         measurable.flatMap((child) => listCorners(getBounds(child), child.props.transform))
       );
     }
-    const box = measureShape(node);
+    const box = node.tag === 'path' ? getPathBounds(node.props.d) : measureBasicShape(node);
     return box && includesStroke ? inflateBox(box, node.props.strokeWidth ?? 0) : box;
   });
   return getBounds;

@@ -1,4 +1,5 @@
-import { MAX_ELEMENTS, refusal } from '../limits.js';
+import { memoize } from '../../memoize.js';
+import { MAX_DRAW_CALLS, MAX_ELEMENTS, refusal } from '../limits.js';
 import { DRAWERS } from './elements.js';
 
 /** Refuses a file whose `use` elements multiply past the limit, without making the copies. */
@@ -15,4 +16,15 @@ export function checkCopies({ root, find }) {
     return count;
   }
   if (countOf(root) > MAX_ELEMENTS) throw refusal('tooManyElements');
+}
+
+/** Rejects `nodes` whose masks, clip paths or patterns multiply past MAX_DRAW_CALLS when rendered. */
+export function checkDrawCallCount(nodes) {
+  const sumCalls = (list, countItem) => list.reduce((sum, item) => sum + countItem(item), 0);
+  const countDefinitionCalls = memoize((definition) => countNodeCalls(definition));
+  const countNodeCalls = ({ children, links = {} }) =>
+    1 +
+    sumCalls(children ?? [], countNodeCalls) +
+    sumCalls(Object.values(links), countDefinitionCalls);
+  if (sumCalls(nodes, countNodeCalls) > MAX_DRAW_CALLS) throw refusal('tooManyElements');
 }

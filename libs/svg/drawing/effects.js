@@ -11,10 +11,17 @@ function linked(reader, { style, scope }, property, name, build) {
 
 function buildClip(reader, item) {
   const clipPathUnits = oneOf(item.element.attributes.clipPathUnits, [BOX_UNITS]);
-  // A clip path holds no groups, so its transform is handed down to its shapes.
-  const scope = { ...item.scope, isClip: true, clipTransform: transformOf(reader, item) };
+  // A clip path cannot contain groups, so its transform is applied to each shape. In bounding box
+  // units that is deferred until the box is known, because the transform applies after the box.
+  const transform = transformOf(reader, item);
+  const scope = {
+    ...item.scope,
+    isClip: true,
+    clipTransform: clipPathUnits ? undefined : transform
+  };
   const node = makeNode('clipPath', { clipPathUnits }, reader.drawChildren({ ...item, scope }));
-  return { ...node, outerClip: linked(reader, item, 'clip-path', 'clipPath', buildClip) };
+  const outerClip = linked(reader, item, 'clip-path', 'clipPath', buildClip);
+  return { ...node, outerClip, deferredTransform: clipPathUnits && transform };
 }
 
 function buildMask(reader, item) {

@@ -1,7 +1,7 @@
 import { toLength } from '../css/lengths.js';
 import { createBoundsReader, hasArea } from './bounds.js';
 import { applyColor, siteOf } from './colors.js';
-import { checkCopies } from './copies.js';
+import { checkCopies, checkDrawCallCount } from './copies.js';
 import { effectsGroup } from './effects.js';
 import { makeNode } from './node.js';
 import { getMeanScale } from './transform.js';
@@ -45,6 +45,7 @@ export function* readDrawing(reader) {
     reader.drawNext();
     if (step % ELEMENTS_PER_STEP === 0) yield Math.min(1, reader.itemCount / elements.length);
   }
+  checkDrawCallCount(nodes);
 
   const box = statedBox ?? measureContent(nodes);
   return {

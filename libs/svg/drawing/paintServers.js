@@ -63,7 +63,7 @@ function buildGradient(reader, item) {
   };
   // Native code has no focal radius, so the stops are moved outward to start at it.
   const { fr: focalRadius } = placement(item, attributes, gradientUnits, { fr: '0' });
-  if (focalRadius > 0 && focalRadius < props.r) {
+  if (focalRadius > 0 && focalRadius <= props.r) {
     for (const stop of stops)
       stop.props.offset += ((1 - stop.props.offset) * focalRadius) / props.r;
   }

@@ -17,35 +17,61 @@ const ARGUMENTS = Object.fromEntries(
   )
 );
 const COMMAND = /[mlhvcsqtaz]\s*/iy;
+const IMPLICIT_COMMANDS = { M: 'L', m: 'l' };
 
-function endOf(pattern, text, at) {
-  pattern.lastIndex = at;
+/** The end index of the match of the sticky `pattern` at `index`, or 0 if there is none. */
+function findMatchEnd(pattern, text, index) {
+  pattern.lastIndex = index;
   return pattern.test(text) ? pattern.lastIndex : 0;
 }
 
-/** Path data up to its first error. A browser draws that much; a phone's parser would throw. */
-export function validPathData(data) {
-  const text = data.trim();
-  let valid = 0;
-  if (!/^m/i.test(text)) return '';
-  for (let at; (at = endOf(COMMAND, text, valid));) {
-    const pattern = ARGUMENTS[text[valid]];
-    const commandStart = valid;
-    if (pattern) while ((at = endOf(pattern, text, at))) valid = at;
-    else valid = at;
-    if (valid === commandStart) break;
+/**
+ * Returns the length of the valid prefix of the path data `text`. Calls `onRepeat(command, index)`
+ * at the start of each argument group that implicitly repeats `command`.
+ */
+function scanPathData(text, onRepeat) {
+  let validLength = 0;
+  if (!/^m/i.test(text)) return 0;
+  for (let index; (index = findMatchEnd(COMMAND, text, validLength));) {
+    const commandIndex = validLength;
+    const pattern = ARGUMENTS[text[commandIndex]];
+    if (!pattern) validLength = index;
+    while (pattern && (index = findMatchEnd(pattern, text, index))) {
+      if (validLength > commandIndex) onRepeat?.(text[commandIndex], validLength);
+      validLength = index;
+    }
+    if (validLength === commandIndex) break;
   }
-  return text.slice(0, valid).trimEnd().replace(/,$/, '');
+  return validLength;
 }
 
-export const transformPathData = (data, matrix) =>
-  svgpath(validPathData(data)).matrix(matrix).toString();
+const trimSeparator = (text) => text.trimEnd().replace(/,$/, '');
+
+/** Path data up to its first error. A browser draws that prefix; a native parser would throw. */
+export function validPathData(data) {
+  const text = data.trim();
+  return trimSeparator(text.slice(0, scanPathData(text)));
+}
+
+/** svgpath takes quadratic time on implicitly repeated commands, so each one is made explicit. */
+function parsePathData(data) {
+  const text = data.trim();
+  const parts = [];
+  let partStart = 0;
+  const validLength = scanPathData(text, (command, index) => {
+    parts.push(trimSeparator(text.slice(partStart, index)), IMPLICIT_COMMANDS[command] ?? command);
+    partStart = index;
+  });
+  return svgpath(parts.join('') + trimSeparator(text.slice(partStart, validLength)));
+}
+
+export const transformPathData = (data, matrix) => parsePathData(data).matrix(matrix).toString();
 
 /** A path's segments as `{ command, points }`: its start, any control points, and its end. */
 export function segmentsOf(data) {
   const segments = [];
   let subpathStart;
-  svgpath(validPathData(data))
+  parsePathData(data)
     .abs()
     .unshort()
     .iterate(([letter, ...values], _, x, y) => {

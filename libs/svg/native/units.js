@@ -23,9 +23,10 @@ function convertFilter(filter, box) {
 }
 
 function convertClipPath(clipPath, box) {
+  const matrix = compose(clipPath.deferredTransform, getBoxMatrix(box));
   const children = clipPath.children.map((child) => ({
     ...child,
-    props: { ...child.props, transform: compose(getBoxMatrix(box), child.props.transform) }
+    props: { ...child.props, transform: compose(matrix, child.props.transform) }
   }));
   return { ...clipPath, props: {}, children };
 }

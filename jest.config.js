@@ -3,7 +3,6 @@ const ES_MODULES = [
   '@exodus',
   '@material',
   '@thi.ng',
-  'color-name-list',
   'culori',
   'flatqueue',
   'strip-json-comments',

@@ -16,7 +16,7 @@ import NameDialog from '../NameDialog.js';
 import Panel from '../Panel.js';
 
 /** What can be done with a saved palette as a whole. */
-export default function PaletteActions({ palette: { id, title, slots } }) {
+export default function PaletteActions({ palette: { id, ownerId, title, slots } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const copy = useCopy();
@@ -69,7 +69,7 @@ export default function PaletteActions({ palette: { id, title, slots } }) {
         destructive
         visible={dialog === 'remove'}
         title={t('detail.remove.title', { title })}
-        message={t('detail.remove.message')}
+        message={t(ownerId ? 'detail.remove.accountMessage' : 'detail.remove.guestMessage')}
         confirmLabel={t('common.delete')}
         onConfirm={() => write(remove)}
         onClose={close}

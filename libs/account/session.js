@@ -10,7 +10,7 @@ const GUEST = {
 };
 
 /** Who is signed in. The profile lives in plain storage and the token in the secure store. */
-export function createSession({ storage, tokenStore, createStore }) {
+export function createSessionStore({ storage, tokenStore, createStore }) {
   const state = createStore(() => ({ ...GUEST, declinedUpload: [] }));
   let token = null;
 

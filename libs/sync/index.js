@@ -1,5 +1,5 @@
 import { createAccountActions } from '../account/actions.js';
-import { createSession } from '../account/session.js';
+import { createSessionStore } from '../account/session.js';
 import { createRecordStore } from '../records/index.js';
 import { createSyncEngine } from './engine.js';
 
@@ -11,7 +11,7 @@ import { createSyncEngine } from './engine.js';
 export function createWorkspace(device) {
   const { connect, now, newId } = device;
   const records = createRecordStore(device);
-  const session = createSession(device);
+  const session = createSessionStore(device);
   const api = connect({
     getToken: session.token,
     onUnauthorized: (token, details) => loseAccess(token, details)

@@ -51,7 +51,7 @@ async function openOrSaveDraft(context, device) {
   if (draft) await savePalette(context, device, draft);
 }
 
-async function deletePalette({ random, expected }, { app }) {
+async function deleteRandomPalette({ random, expected }, { app }) {
   const palette = pickOne(random, app.palettes());
   if (!palette) return;
   await app.edit(planRemoval('palettes', palette.id));
@@ -136,7 +136,7 @@ const ACTION_WEIGHTS = [
   [savePalette, 25],
   [editPalette, 80],
   [openOrSaveDraft, 20],
-  [deletePalette, 20],
+  [deleteRandomPalette, 20],
   [createCollection, 10],
   [renameCollection, 10],
   [deleteCollection, 3],

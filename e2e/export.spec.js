@@ -84,6 +84,13 @@ test('Copy puts the previewed text on the clipboard', async ({ page }) => {
   await expect.poll(() => readClipboard(page)).toBe(`${HEXES.join('\n')}\n`);
 });
 
+test('a preview opens at its top after the list was scrolled', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openExportSheet(page);
+  await getFormatRow(page, 'Tailwind').click();
+  await expect(shown(page, '@theme {')).toBeInViewport();
+});
+
 test('the palette card is a PNG of the stated size with the exact colors', async ({ page }) => {
   await openExportSheet(page);
   await getFormatRow(page, 'Palette card').click();

@@ -5,7 +5,6 @@ import { grantPro } from './support/pro.js';
 import { openVisualizer } from './support/visualizer.js';
 
 const getKeepButton = (page) => button(page, 'Keep PNG in my account');
-const getKeptButton = (page) => button(page, 'PNG is kept in your account');
 const getRowAction = (page, action) =>
   page.getByRole('button', { name: new RegExp(`^${action} Crème.*\\.png$`) });
 const openKeptExports = (page) => page.getByRole('button', { name: /^Kept exports/ }).click();
@@ -25,7 +24,7 @@ async function signUpAndOpenSheet(page) {
 
 async function keepPng(page) {
   await getKeepButton(page).click();
-  await expect(getKeptButton(page)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'PNG is kept in your account' })).toBeVisible();
 }
 
 test('a guest is offered sign-in instead of Keep', async ({ page }) => {

@@ -10,6 +10,11 @@ export const makeFile = async (title, { extension, mimeType, make }) => ({
   data: await make()
 });
 
+export function splitFileName(fileName) {
+  const [, stem, extension] = /^(.*?)\.?([a-z0-9]*)$/is.exec(fileName);
+  return { stem, extension };
+}
+
 /** A phone opens one share sheet at a time. Other actions conflict only for the same `id`. */
 const isConflicting = (task, other) =>
   task.action === other.action && (task.action === 'share' || task.id === other.id);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { downloadKeptExport, listKeptExports, removeKeptExport } from '../network/keptExports.js';
-import useExportTask, { makeFile } from './useExportTask.js';
+import useExportTask, { makeFile, splitFileName } from './useExportTask.js';
 
 /** The signed-in user's kept exports. `list` is null until it has loaded once. */
 export default function useKeptExports() {
@@ -40,15 +40,15 @@ export default function useKeptExports() {
   }
 
   function share(kept) {
-    // The name becomes a path on this phone, so it is made safe again.
-    const [, title, extension] = /^(.*?)\.?([a-z0-9]*)$/is.exec(kept.fileName);
+    // `fileName` comes from the server and becomes a path, so `makeFile` sanitizes it again.
+    const { stem, extension } = splitFileName(kept.fileName);
     const make = () =>
       downloadKeptExport(kept.id).catch((error) => {
         if (error.code === 'notFound') forget(kept);
         throw error;
       });
     return task.shareFile(kept.id, () =>
-      makeFile(title, { extension, mimeType: kept.mimeType, make })
+      makeFile(stem, { extension, mimeType: kept.mimeType, make })
     );
   }
 

@@ -1,10 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
+import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ButtonPair from '../handoff/ButtonPair.js';
+import Icon from '../Icon.js';
 import ListRow from '../ListRow.js';
 import { fileIconFor } from './fileIcon.js';
+
+function KeptStatus({ name }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={t('exports.keptNamed', { name })} style={styles.status}>
+      <Icon name="cloud-done-outline" size={20} tone="success" />
+      <AppText variant="strong" tone="success">
+        {t('exports.kept')}
+      </AppText>
+    </View>
+  );
+}
 
 /** One format of an artwork. Without `onKeep` it can only be shared. */
 export default function ArtworkFormat({ format, task, isKept, onShare, onKeep }) {
@@ -20,14 +35,14 @@ export default function ArtworkFormat({ format, task, isKept, onShare, onKeep })
         style={styles.row}
       />
       <ButtonPair>
-        {onKeep && (
+        {isKept && <KeptStatus name={name} />}
+        {onKeep && !isKept && (
           <Button
             compact
             variant="secondary"
-            icon={isKept ? 'cloud-done-outline' : 'cloud-upload-outline'}
-            label={t(isKept ? 'exports.kept' : 'exports.keep')}
-            aria-label={t(isKept ? 'exports.keptNamed' : 'exports.keepNamed', { name })}
-            disabled={isKept}
+            icon="cloud-upload-outline"
+            label={t('exports.keep')}
+            aria-label={t('exports.keepNamed', { name })}
             busy={task.isRunning('keep', format.id)}
             onPress={onKeep}
           />
@@ -45,7 +60,7 @@ export default function ArtworkFormat({ format, task, isKept, onShare, onKeep })
   );
 }
 
-const useStyles = themed(({ colors, radius, space }) => ({
+const useStyles = themed(({ colors, radius, size, space }) => ({
   format: {
     padding: space.md,
     paddingTop: 0,
@@ -53,5 +68,12 @@ const useStyles = themed(({ colors, radius, space }) => ({
     borderColor: colors.line,
     borderRadius: radius.control
   },
-  row: { paddingHorizontal: 0 }
+  row: { paddingHorizontal: 0 },
+  status: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm
+  }
 }));

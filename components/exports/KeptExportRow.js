@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { splitFileName } from '../../hooks/useExportTask.js';
 import useTheme, { themed } from '../../hooks/useTheme.js';
 import IconButton from '../IconButton.js';
 import ListRow from '../ListRow.js';
@@ -12,12 +13,14 @@ export default function KeptExportRow({ kept, isSharing, onShare, onRemove }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const name = kept.fileName;
+  const { stem, extension } = splitFileName(name);
   return (
     <Panel flush>
       <ListRow
         icon={fileIconFor(kept.mimeType)}
-        title={name}
+        title={stem.replace(/-/g, ' ')}
         detail={t('exports.list.detail', {
+          type: extension.toUpperCase(),
           size: sizeText(t, kept.size),
           date: new Date(kept.createdAt)
         })}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useCapture from '../../hooks/useCapture.js';
 import useExportTask, { makeFile } from '../../hooks/useExportTask.js';
@@ -20,70 +20,70 @@ function OpenSheet({ title, slots, capture, onClose }) {
   const { t } = useTranslation();
   const task = useExportTask();
   const names = useSlotNames(slots);
-  const [shown, setShown] = useState(null);
+  const scrollViewRef = useRef(null);
+  const [previewFormat, setPreviewFormat] = useState(null);
   const palette = { title, slots: slots.map(({ hex }, index) => ({ hex, name: names[index] })) };
   const plan = planCard(hexesOf(slots));
 
-  function share(format) {
-    const write = () => writeSwatches(palette, format.id);
-    if (format.kind === 'link') return task.shareText(format.id, write());
-    const draw = ({ width }) => <ClientCard {...palette} plan={plan} width={width} />;
-    const make = format.kind === 'card' ? () => capture(draw, plan.pixels) : write;
+  function shareFormat(format) {
+    const writeFormat = () => writeSwatches(palette, format.id);
+    if (format.kind === 'link') return task.shareText(format.id, writeFormat());
+    const renderCard = ({ width }) => <ClientCard {...palette} plan={plan} width={width} />;
+    const make = format.kind === 'card' ? () => capture(renderCard, plan.pixels) : writeFormat;
     return task.shareFile(format.id, () => makeFile(format.stem ?? title, { ...format, make }));
   }
 
-  function show(format) {
+  // The list and the previews share one Modal, and with it one scroll position.
+  function changePreview(format) {
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
     task.clearFailure();
-    setShown(format);
+    setPreviewFormat(format);
   }
 
-  const failure = task.failure && <FailureNotice failure={task.failure} />;
-  if (!shown) {
+  const sheetProps = { visible: true, ref: scrollViewRef, onClose };
+  const failureNotice = task.failure && <FailureNotice failure={task.failure} />;
+  if (!previewFormat) {
     return (
-      <Sheet visible title={t('handoff.sheet.title')} onClose={onClose} footer={failure}>
+      <Sheet {...sheetProps} title={t('handoff.sheet.title')} footer={failureNotice}>
         <ColorStrip rounded hexes={hexesOf(slots)} height={32} />
         <FormatList
-          onChoose={(format) => (format.kind === 'bytes' ? share(format) : show(format))}
+          onChoose={(format) =>
+            format.kind === 'bytes' ? shareFormat(format) : changePreview(format)
+          }
         />
       </Sheet>
     );
   }
 
-  const text = shown.kind === 'card' ? null : writeSwatches(palette, shown.id);
+  const { id, kind } = previewFormat;
+  const text = kind === 'card' ? null : writeSwatches(palette, id);
   return (
     <Sheet
-      visible
-      title={t(`handoff.formats.${shown.id}.title`)}
-      onBack={() => show(null)}
-      onClose={onClose}
-      ref={toTop}
+      {...sheetProps}
+      title={t(`handoff.formats.${id}.title`)}
+      onBack={() => changePreview(null)}
       footer={
         <>
-          {failure}
+          {failureNotice}
           <PreviewActions
-            format={shown}
+            format={previewFormat}
             text={text}
-            busy={task.isRunning('share', shown.id)}
-            onShare={() => share(shown)}
+            busy={task.isRunning('share', id)}
+            onShare={() => shareFormat(previewFormat)}
           />
         </>
       }
     >
       <AppText variant="caption" tone="muted">
-        {t(`handoff.formats.${shown.id}.hint`, plan.pixels)}
+        {t(`handoff.formats.${id}.hint`, plan.pixels)}
       </AppText>
       {text ? (
-        <TextPreview text={text} wraps={shown.kind === 'link'} />
+        <TextPreview text={text} wraps={kind === 'link'} />
       ) : (
         <CardPreview {...palette} plan={plan} />
       )}
     </Sheet>
   );
-}
-
-// The list and a preview share one scroll view, which would keep the list's place.
-function toTop(scrollView) {
-  scrollView?.scrollTo({ y: 0, animated: false });
 }
 
 /** Every way for a palette to leave the app. */

@@ -48,6 +48,7 @@ const useStyles = themed(({ colors, radius, space }) => ({
   chip: { borderWidth: 1, borderColor: colors.swatchEdge, borderRadius: space.xxs },
   code: {
     flexShrink: 1,
+    minWidth: 0,
     fontSize: 12,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' })
   }

@@ -1,4 +1,4 @@
-import { MAX_SLOTS } from '../../constants/limits.js';
+import { MAX_SLOTS, MIN_SLOTS } from '../../constants/limits.js';
 import { excerpt, startFindings } from './findings.js';
 import { refusal } from './refusals.js';
 
@@ -25,6 +25,7 @@ export function readLinkQuery({ title, colors } = {}) {
       throw refusal('linkBadColor', { value: excerpt(part || colors) });
     findings.add({ hex: `#${part.toUpperCase()}` });
   }
+  if (parts.length < MIN_SLOTS) throw refusal('linkTooShort', { min: MIN_SLOTS });
   return findings.finish('link', title);
 }
 

@@ -17,6 +17,7 @@ const MESSAGES = {
   noColors: () => 'No colors were found.',
   notAColor: ({ value }) => `No colors were found, and "${value}" is not a valid one.`,
   linkWithoutColors: () => 'The link holds no colors.',
+  linkTooShort: ({ min }) => `The link has fewer than ${min} colors.`,
   linkTooLong: ({ max }) => `The link holds more than ${max} colors.`,
   linkBadColor: ({ value }) => `"${value}" in the link is not a color.`,
   unknownFormat: ({ format }) => `There is no format named "${format}".`,

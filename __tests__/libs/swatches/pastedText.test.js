@@ -104,10 +104,12 @@ describe('a color in several notations', () => {
   });
 });
 
-test.each(['HSL: 0, 100%, 50%', 'hsl(0, 100, 50)', 'Red: 255, Green: 0, Blue: 0'])(
-  'reads %j as red',
-  (text) => expect(readHexes(text)).toEqual(['#FF0000'])
-);
+test.each([
+  'HSL: 0, 100%, 50%',
+  'hsl(0, 100, 50)',
+  'Red: 255, Green: 0, Blue: 0',
+  'border: 1px solid red;'
+])('reads %j as red', (text) => expect(readHexes(text)).toEqual(['#FF0000']));
 
 test('a HEX column holds colors even when all its values are decimal digits', () => {
   expect(readHexes('Name,Hex\nHarbor,003366\nMeadow,339966')).toEqual(['#003366', '#339966']);

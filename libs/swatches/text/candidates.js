@@ -127,8 +127,8 @@ const SYNTAXES = [
     classify: (token) => classifyColor(parseHsl(token))
   },
   {
-    // A keyword such as "tomato" is a color only as the whole value of a CSS declaration.
-    pattern: ': ?[a-z]{3,20}(?= ?(?:!important)? ?[;}])',
+    // A keyword such as "tomato" is a color only as a whole CSS value or after a border style.
+    pattern: '(?:: ?| (?<=solid |dashed |dotted ))[a-z]{3,20}(?= ?(?:!important)? ?[;}])',
     classify: classifyDeclaredKeyword
   },
   {

@@ -36,7 +36,7 @@ const openFirstTile = (page) => getTiles(page).first().getByRole('button').first
 
 async function selectFilters(page, filter, role, labels) {
   await button(page, filter).click();
-  for (const name of labels) await page.getByRole(role, { name, exact: true }).click();
+  for (const name of labels) await page.getByRole(role, { name, exact: true }).check();
   await page.getByRole('button', { name: /^Show [\d,]+ results?$/ }).click();
 }
 

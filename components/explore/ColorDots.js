@@ -8,8 +8,11 @@ export default function ColorDots({ hexes }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.dots}>
-      {hexes.map((hex, at) => (
-        <View key={at} style={[styles.dot, at > 0 && styles.overlaps, { backgroundColor: hex }]} />
+      {hexes.map((hex, index) => (
+        <View
+          key={index}
+          style={[styles.dot, index > 0 && styles.overlaps, { backgroundColor: hex }]}
+        />
       ))}
     </View>
   );

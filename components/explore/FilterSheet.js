@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_SLOTS, MIN_SLOTS } from '../../constants/limits.js';
@@ -9,9 +10,9 @@ import Chip from '../Chip.js';
 import Sheet from '../Sheet.js';
 import SampleChip from './SampleChip.js';
 
-const COUNTS = Array.from({ length: MAX_SLOTS - MIN_SLOTS + 1 }, (_, at) => MIN_SLOTS + at);
+const COUNTS = Array.from({ length: MAX_SLOTS - MIN_SLOTS + 1 }, (_, index) => MIN_SLOTS + index);
 
-function TagChoice({ kind, tag }) {
+const TagChoice = memo(function TagChoice({ kind, tag }) {
   const { t } = useTranslation();
   const isChosen = useFilters(({ query }) => query[kind].includes(tag));
   return (
@@ -24,7 +25,7 @@ function TagChoice({ kind, tag }) {
       onPress={() => toggleTag(kind, tag)}
     />
   );
-}
+});
 
 function CountChoice({ count }) {
   const { t } = useTranslation();

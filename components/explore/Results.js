@@ -46,7 +46,7 @@ const ResultList = memo(function ResultList({ library, query }) {
       keyExtractor={getRowKey}
       ListHeaderComponent={<ResultsHeader result={result} />}
       initialNumToRender={5}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       onScrollBeginDrag={Keyboard.dismiss}

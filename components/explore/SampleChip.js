@@ -1,16 +1,23 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import useLibrary from '../../hooks/useLibrary.js';
+import useTheme from '../../hooks/useTheme.js';
 import Chip from '../Chip.js';
 import ColorDots from './ColorDots.js';
 
-const SAMPLE_COLORS = 3;
+const SAMPLE_COLOR_COUNT = 3;
 
-/** A chip for a tag of a `kind`, or else for a word, beside the palette that fits it best. */
-export default function SampleChip({ kind, word, ...props }) {
-  const { library } = useLibrary();
+function SampleDots({ kind, word }) {
+  const { colors } = useTheme();
+  // Null in the first render, so that a sheet of chips opens before their searches run.
+  const library = useDeferredValue(useLibrary().library, null);
   const sample = useMemo(() => {
     const query = kind ? { [kind]: [word] } : { text: word };
-    return library?.find({ ...query, colorCount: SAMPLE_COLORS }).nextPage(1)[0];
+    return library?.search({ ...query, colorCount: SAMPLE_COLOR_COUNT, limit: 1 }).matches[0];
   }, [kind, library, word]);
-  return <Chip leading={sample && <ColorDots hexes={sample.hexes} />} {...props} />;
+  return <ColorDots hexes={sample?.hexes ?? Array(SAMPLE_COLOR_COUNT).fill(colors.sunken)} />;
+}
+
+/** A chip for a tag of `kind`, or for a keyword, with the colors of its best-fitting palette. */
+export default function SampleChip({ kind, word, ...props }) {
+  return <Chip leading={<SampleDots kind={kind} word={word} />} {...props} />;
 }

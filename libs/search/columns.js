@@ -4,8 +4,10 @@ import { DIGIT_BASE, DIGIT_OFFSET } from './format.js';
 
 /** Unsigned integers of `width` digits each; `width` is 1 or 2. */
 export function openNumberColumn({ width, digits }) {
-  const readDigit = (position) => digits.charCodeAt(position) - DIGIT_OFFSET;
-  const readPair = (row) => readDigit(2 * row) * DIGIT_BASE + readDigit(2 * row + 1);
+  const readDigit = (row) => digits.charCodeAt(row) - DIGIT_OFFSET;
+  const readPair = (row) =>
+    (digits.charCodeAt(2 * row) - DIGIT_OFFSET) * DIGIT_BASE +
+    (digits.charCodeAt(2 * row + 1) - DIGIT_OFFSET);
   return { length: digits.length / width, at: width === 1 ? readDigit : readPair };
 }
 

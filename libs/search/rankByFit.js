@@ -64,8 +64,9 @@ export function* rankByFit(clauses, candidates, candidateCount = countBits(candi
   let remainingCount = candidateCount;
 
   for (let score = cursorsByScore.length - 1; score >= 0 && remainingCount > 0; score--) {
+    if (!cursorsByScore[score]) continue;
     const completed = [];
-    for (const cursor of cursorsByScore[score] ?? []) {
+    for (const cursor of cursorsByScore[score]) {
       for (const index of readRun(cursor, candidates)) {
         if (seenClauseBits[index] & cursor.clauseBit) continue;
         seenClauseBits[index] |= cursor.clauseBit;

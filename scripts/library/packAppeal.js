@@ -16,8 +16,8 @@ const PENALTY_BY_HUE_GROUP_COUNT = [0.4, 0.15, 0, 0.08, 0.4];
 
 // Themes that are out of season on most days, or unwelcome without a query.
 const UNFEATURED_WORDS = new Set(
-  `christmas corporate easter finance funeral halloween holiday law medical memorial sad thanksgiving
-  valentine vampire zombie`.split(/\s+/)
+  `anxious christmas corporate dental easter finance funeral halloween health holiday law logistics
+  medical memorial sad security thanksgiving valentine vampire zombie`.split(/\s+/)
 );
 
 const getMean = (values) => values.reduce((sum, value) => sum + value) / values.length;

@@ -13,6 +13,31 @@ const COLOR_OFFSET = 4;
 const CANDIDATE_COUNT = 12;
 const RECENT_COUNT = 6;
 
+// The theme of each front page's first palette, which Explore shows as the palette of the day.
+const FEATURED_THEMES = [
+  'terracotta',
+  'ocean',
+  'cherry blossom',
+  'havana',
+  'dusk',
+  'lagoon',
+  'golden hour',
+  'provence',
+  'coral',
+  'tuscany',
+  'mountain',
+  'bali',
+  'peony',
+  'santorini',
+  'mid century',
+  'lotus',
+  'sunset',
+  'amalfi',
+  'rose gold',
+  'iceland',
+  'sunrise'
+];
+
 const THEME_REPEAT_PENALTY = 0.15;
 const JITTER = 0.04;
 const SEED = 40000;
@@ -54,6 +79,12 @@ function appendNext(sequence, { colors, palettes }) {
   sequence.push(...stack.splice(offsetFromEnd, 1));
 }
 
+/** Removes and returns the best of `palettes` that has `theme`, or else the best of all. */
+function takeFeatured(palettes, theme) {
+  const index = palettes.findLastIndex((item) => item.theme === theme);
+  return index >= 0 ? palettes.splice(index, 1) : palettes.splice(-1);
+}
+
 /** Every entry's index: the front pages, then the rest by descending appeal. */
 export function getBrowseOrder(entries) {
   const random = seededRandom(SEED);
@@ -70,9 +101,11 @@ export function getBrowseOrder(entries) {
     palettes: createStack(selectKind('palette'), random)
   };
 
-  // Filled round-robin, so that every page starts with one of the best palettes.
-  const frontPages = Array.from({ length: FRONT_PAGE_COUNT }, () => []);
-  for (let position = 0; position < FRONT_PAGE_SIZE; position++) {
+  const frontPages = Array.from({ length: FRONT_PAGE_COUNT }, (_, day) =>
+    takeFeatured(stacks.palettes, FEATURED_THEMES[day])
+  );
+  // Filled round-robin, so that the pages are equally good.
+  for (let position = 1; position < FRONT_PAGE_SIZE; position++) {
     for (const page of frontPages) appendNext(page, stacks);
   }
 

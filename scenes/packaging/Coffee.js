@@ -1,3 +1,4 @@
+import { colorDistance } from '../../libs/color/index.js';
 import {
   BLACK,
   Box,
@@ -47,6 +48,8 @@ const HILLS = [
   [452, 428, 440, 456, 430, 424],
   [470, 484, 490, 470, 474, 488]
 ];
+// In ΔE2000.
+const MIN_BACKDROP_DISTANCE = 12;
 const ROAST_LEVELS = [2, 5];
 const BEANS = [
   [92, 742, 20],
@@ -118,12 +121,18 @@ function Cup({ paint }) {
   );
 }
 
+/** A tone of the accent, or the surface if the rear pouch would blend into that tone. */
+function getBackdropColor({ background, surface, secondary, accent }) {
+  const tone = blendKeepingHue(background, accent, 0.3);
+  return colorDistance(tone, secondary) >= MIN_BACKDROP_DISTANCE ? tone : surface;
+}
+
 export default function Coffee({ paint, copy }) {
   const { background, primary, secondary } = paint;
   return (
     <>
       <Room horizon={590} floor={apart(background, 0.07)}>
-        <Shape d={circle(470, 360, 300)} fill={blendKeepingHue(background, paint.accent, 0.28)} />
+        <Shape d={circle(470, 360, 300)} fill={getBackdropColor(paint)} />
         <Sprig at={[850, 300]} turn={-48} scale={1.9} fill={BLACK} opacity={0.06} />
       </Room>
       <Pouch

@@ -28,10 +28,8 @@ export default function ArtworkPreview({ drawing, colors }) {
   const renderedColors = useDeferredValue(requestedColors, null);
   const isRendering = renderedColors !== requestedColors;
 
-  const height = Math.max(
-    MIN_HEIGHT,
-    Math.round((windowSize.height - CHROME_HEIGHT) * HEIGHT_FRACTION)
-  );
+  const availableHeight = windowSize.height - CHROME_HEIGHT * windowSize.fontScale;
+  const height = Math.max(MIN_HEIGHT, Math.round(availableHeight * HEIGHT_FRACTION));
   const scale = Math.min(
     (Math.min(windowSize.width, theme.size.content) - 2 * theme.space.lg) / drawing.width,
     (height - theme.space.md - theme.size.touch) / drawing.height

@@ -18,6 +18,7 @@ export default function ImportRow({ record, locked, onOpen, onRemove }) {
   return (
     <Panel flush style={styles.panel}>
       <ListRow
+        icon={sourceColors.length === 0 ? 'image-outline' : undefined}
         title={fileName}
         detail={t('recolor.imports.detail', {
           colors: t('common.colorCount', { count: sourceColors.length }),

@@ -10,13 +10,14 @@ import Icon from '../Icon.js';
 const { sunken, outline, muted, text } = THEMES.light.colors;
 const MID_GRAY = THEMES.dark.colors.muted;
 
-// A landscape as [gray, path data] layers, from back to front.
+// A landscape as [gray, path data] layers, from back to front. Outlines keep the layers distinct
+// when a small palette maps several of them to one color.
 const LAYERS = [
-  [sunken, 'M0 0h100v125H0z'],
+  [sunken, 'M-2-2h104v129H-2z'],
   [MID_GRAY, 'M45 43a21 21 0 1 0 42 0a21 21 0 1 0-42 0z'],
-  [outline, 'M0 72l27-30 25 30 14-14 34 32v35H0z'],
-  [sunken, 'M27 46l9 11-6-2-4 5-3-5-6 2z'],
-  [muted, 'M0 92c18-14 36-11 52-4s32 5 48-6v43H0z'],
+  [outline, 'M-2 74l29-32 25 30 14-14 36 34v35H-2z'],
+  [sunken, 'M27 42l12.5 15-8.5-3-4 6-4-6-9.6 3z'],
+  [muted, 'M-2 93c20-15 38-12 54-5s32 5 50-7v46H-2z'],
   [text, 'M0 108c22 6 40 3 58-2s30-5 42-2v21H0zM78 66l8 15h-4l7 12H80v12h-4V93H67l7-12h-4z'],
   [
     text,
@@ -31,7 +32,14 @@ function Landscape({ colors = {} }) {
     <View style={styles.landscape}>
       <Svg width="100%" height="100%" viewBox="0 0 100 125" preserveAspectRatio="xMidYMid slice">
         {LAYERS.map(([gray, pathData]) => (
-          <Path key={pathData} d={pathData} fill={colors[gray] ?? gray} />
+          <Path
+            key={pathData}
+            d={pathData}
+            fill={colors[gray] ?? gray}
+            stroke={colors[text] ?? text}
+            strokeWidth={0.8}
+            strokeLinejoin="round"
+          />
         ))}
       </Svg>
     </View>

@@ -24,7 +24,7 @@ function* scaleProgress(from, to, steps) {
   }
 }
 
-function* read(bytes) {
+function* runReadStages(bytes) {
   const document = yield* scaleProgress(0, PARSED, parseDocument(decodeText(bytes)));
   const warnings = documentWarnings(document);
   const { declarationsOf, sites } = createCascade(document, warnings);
@@ -32,7 +32,7 @@ function* read(bytes) {
   const drawing = yield* scaleProgress(PARSED, DRAWN, readDrawing(reader));
   const definitions = yield* scaleProgress(DRAWN, ADAPTED, adaptToNative(reader, drawing.nodes));
 
-  // Hidden layers and unused definitions were not drawn, but their colors need places too.
+  // Hidden layers and unused definitions were not drawn, but their colors need offsets too.
   for (let index = 0; index < document.elements.length; index++) {
     if (document.elements[index].name) declarationsOf(document.elements[index]);
     if (index % ELEMENTS_PER_STEP === 0) yield ADAPTED;
@@ -51,7 +51,7 @@ function* read(bytes) {
 export function* readArtworkInSteps(bytes) {
   checkArtworkSize(bytes.byteLength);
   try {
-    return yield* read(bytes);
+    return yield* runReadStages(bytes);
   } catch (error) {
     // Chains of references or variables can be far longer than the call stack is deep.
     throw error.name === 'RangeError' ? refusal('tooDeep') : error;

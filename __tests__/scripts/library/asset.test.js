@@ -1,7 +1,5 @@
 // Invariants of the committed asset. Color differences come from culori, not from the build's code.
 
-// Jest resolves the package's UMD build, whose only export is the list itself.
-import colornames from 'color-name-list';
 import { converter, differenceCiede2000 } from 'culori';
 import { readFileSync } from 'node:fs';
 import { INDUSTRIES, MOODS, STYLES } from '../../../constants/tags.js';
@@ -10,6 +8,9 @@ import { memoize } from '../../../libs/memoize.js';
 import { nameKey } from '../../../libs/search/words.js';
 import { isExcluded } from '../../../scripts/library/exclusions.js';
 import { listEntries, openBundledLibrary } from '../../support/bundledLibrary.js';
+
+// The package's CommonJS entry point has no usable export, so the test reads its JSON build.
+const COLOR_NAMES_PATH = 'node_modules/color-name-list/dist/colornames.json';
 
 const toLab = memoize(converter('lab65'));
 const computeDeltaE = differenceCiede2000();
@@ -67,7 +68,8 @@ describe('names', () => {
   });
 
   test('every color has the name and value that color-name-list gives it', () => {
-    const hexByName = new Map(colornames.map(({ name, hex }) => [name, hex.toUpperCase()]));
+    const sourceColors = JSON.parse(readFileSync(COLOR_NAMES_PATH, 'utf8'));
+    const hexByName = new Map(sourceColors.map(({ name, hex }) => [name, hex.toUpperCase()]));
     const mismatches = colors.filter(({ name, hexes }) => hexByName.get(name) !== hexes[0]);
     expect(listNames(mismatches)).toEqual([]);
   });

@@ -19,7 +19,13 @@ const SCHEME_FIT_INTERVAL = 3;
 
 // The chroma that sRGB allows has several local maxima over hue, which small steps cannot cross.
 // A hue scan therefore tries the most saturated color of each hue while a multiplier is high.
-const HUE_SCAN = { interval: 4, minMultiplier: 2.4, hueCount: 18 };
+const HUE_SCAN = {
+  interval: 4,
+  minMultiplier: 2.4,
+  hueCount: 18,
+  minLightness: 2,
+  maxLightness: 98
+};
 const SATURATED_TONES = Array.from({ length: HUE_SCAN.hueCount }, (_, index) =>
   hexToTone(hslToHex({ h: (360 * index) / HUE_SCAN.hueCount, s: 1, l: 0.5 }))
 );
@@ -103,10 +109,10 @@ function searchCoordinates(run, index) {
   }
 }
 
-// Keeps L*, so contrast and balance are unaffected.
+// Keeps L*, except next to black and white, where sRGB has no chroma.
 function scanHues(run, index) {
   const tryTone = createToneTrial(run, index);
-  const { l } = run.tones[index];
+  const l = min(HUE_SCAN.maxLightness, max(HUE_SCAN.minLightness, run.tones[index].l));
   for (const { a, b } of SATURATED_TONES) {
     if (tryTone(labToTone(l, a, b))) run.steps[index].fill(STEP_SIZE.initial);
   }
@@ -146,6 +152,7 @@ export function createRun(palette, plan, fit, relaxedNames) {
   const tones = [...plan.initialTones];
   const run = {
     palette,
+    plan,
     constraints: createConstraints(palette, plan, fit, relaxedNames),
     tones,
     activePairs: [],
@@ -161,9 +168,11 @@ export function createRun(palette, plan, fit, relaxedNames) {
   return run;
 }
 
-const needsHueScan = ({ iterationCount, constraints }) =>
+const needsHueScan = ({ iterationCount, constraints, activePairs }) =>
   iterationCount % HUE_SCAN.interval === 0 &&
-  constraints.sums.some(({ multiplier }) => multiplier >= HUE_SCAN.minMultiplier);
+  constraints.sums
+    .concat(activePairs)
+    .some(({ multiplier }) => multiplier >= HUE_SCAN.minMultiplier);
 
 /** `penaltyGrowth` is the factor per iteration; a larger one trades cost for feasibility. */
 export function optimizeRun(run, { iterationCount, penaltyGrowth }) {

@@ -114,6 +114,7 @@ export function createTierPlans(palette, { slack }) {
   return assignments
     .filter(({ tierCounts }) => limits[tierCounts].passingCount >= requiredPairCount)
     .map((assignment) => ({
+      tierCounts: assignment.tierCounts,
       initialTones: assignment.options.map(({ tone }) => tone),
       extremeTones: getExtremeTones(assignment, limits[assignment.tierCounts].extremes),
       requiredPairCount

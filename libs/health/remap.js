@@ -14,10 +14,10 @@ const PLANNERS = [
 
 // Successive halving: each round continues the `runCount` best runs of the round before.
 const ROUNDS = [
-  { runCount: 14, iterationCount: 5, penaltyGrowth: 1.08 },
-  { runCount: 5, iterationCount: 7, penaltyGrowth: 1.08 },
-  { runCount: 2, iterationCount: 14, penaltyGrowth: 1.08 },
-  { runCount: 1, iterationCount: 20, penaltyGrowth: 1.04 }
+  { runCount: 12, iterationCount: 4, penaltyGrowth: 1.08 },
+  { runCount: 5, iterationCount: 6, penaltyGrowth: 1.08 },
+  { runCount: 2, iterationCount: 10, penaltyGrowth: 1.08 },
+  { runCount: 1, iterationCount: 22, penaltyGrowth: 1.06 }
 ];
 const MAX_PLAN_COUNT = 10;
 // A plan's next best hue scheme ranks like the best scheme of a plan this many ranks lower.
@@ -62,6 +62,15 @@ function optimizeRuns(runs) {
   }
 }
 
+// Infeasibility is usually a property of the tier sizes, so distinct `tierCounts` go first.
+function selectRunsToRestore(runs, { unlockedIndices }) {
+  const isDuplicate = (run) =>
+    run !== runs.find(({ plan }) => plan.tierCounts === run.plan.tierCounts);
+  return [...runs]
+    .sort((a, b) => isDuplicate(a) - isDuplicate(b))
+    .slice(0, Math.floor(RESTORATION.toneBudget / unlockedIndices.length));
+}
+
 /** Continues `runs` in turn, with a fast-growing penalty weight, until one has a solution. */
 function restoreFeasibility(runs) {
   for (let round = 0; round < RESTORATION.roundCount && !findBestSolution(runs); round++) {
@@ -76,10 +85,7 @@ function restoreFeasibility(runs) {
 function solvePlans(palette, plans, relaxedNames = []) {
   const runs = createRuns(palette, plans, relaxedNames);
   optimizeRuns(runs);
-  const bestRuns = runs.slice(
-    0,
-    Math.floor(RESTORATION.toneBudget / palette.unlockedIndices.length)
-  );
+  const bestRuns = selectRunsToRestore(runs, palette);
   if (!findBestSolution(runs)) restoreFeasibility(bestRuns);
 
   const solution = findBestSolution(runs);

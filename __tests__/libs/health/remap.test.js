@@ -57,6 +57,11 @@ test.each(['#000000', '#FFFFFF', '#777777', '#00FFFF'])('eight slots of %s reach
   expect(getMinScore(remapForHealth(createSlots(Array(8).fill(hex))))).toBeGreaterThanOrEqual(70);
 });
 
+test('a palette whose nearest tier sizes cannot be balanced reaches 70', () => {
+  const hexes = ['#4D312A', '#F1C8BD', '#C3A8A1', '#63382C', '#653C31', '#E4A99A', '#5C2E22'];
+  expect(getMinScore(remapForHealth(createSlots(hexes)))).toBeGreaterThanOrEqual(70);
+});
+
 test('the result is deterministic', () => {
   expect(remapForHealth(createSlots(HARBOR))).toEqual(remapForHealth(createSlots(HARBOR)));
 });
@@ -95,6 +100,11 @@ describe('with locks', () => {
   test('a fully locked palette is returned unchanged', () => {
     const slots = createSlots(HARBOR, HARBOR.length);
     expect(remapForHealth(slots)).toBe(slots);
+  });
+
+  test.each(['#0B0902', '#F8FCF8'])('unlocked copies of a locked %s are separated', (hex) => {
+    const remapped = remapForHealth(createSlots(Array(7).fill(hex), 2));
+    expect(getMinSeparation(hexesOf(remapped).slice(1))).toBeGreaterThanOrEqual(5);
   });
 
   test('an unreachable score does not keep the others under 70', () => {

@@ -32,7 +32,8 @@ export function openPostings(column, field) {
   return { getSpan };
 }
 
-function getCachedBitset(span, size) {
+/** The entries of `span` as a bitset for `size` entries, built on the first call. */
+export function getCachedBitset(span, size) {
   const key = `${span.from}-${span.to}`;
   if (!span.bitsetCache.has(key)) {
     const bitset = createBitset(size);

@@ -1,4 +1,5 @@
 import { countBits, getCapacity, listBits } from './bitset.js';
+import { findLowerBound } from './columns.js';
 import { DIGIT_OFFSET } from './format.js';
 import { sortRarestFirst } from './postings.js';
 
@@ -32,17 +33,18 @@ function createCursors(clauses) {
 /** Advances `cursor` past its run of equal fits, and returns the run's entries in `candidates`. */
 function readRun(cursor, candidates) {
   const { entries, fits } = cursor.span;
-  const { end } = cursor;
+  const start = cursor.position;
+  // Fits descend, so their negations are the ascending keys that the binary search needs.
+  const getKey = (position) => -fits.charCodeAt(position);
+  const end = findLowerBound(getKey(start) + 1, getKey, start, cursor.end);
   const digitOffset = DIGIT_OFFSET;
   const indexes = [];
-  let { position } = cursor;
-  const fit = fits.charCodeAt(position);
-  do {
+  for (let position = start; position < end; position++) {
     // hasBit is inlined: without a JIT the call costs more than the loop body.
-    const index = entries.charCodeAt(position++) - digitOffset;
+    const index = entries.charCodeAt(position) - digitOffset;
     if (candidates[index >> 5] & (1 << index)) indexes.push(index);
-  } while (position < end && fits.charCodeAt(position) === fit);
-  cursor.position = position;
+  }
+  cursor.position = end;
   return indexes;
 }
 

@@ -1,6 +1,6 @@
 import { findLowerBound } from './columns.js';
 import { MAX_FIT } from './format.js';
-import { openPostings } from './postings.js';
+import { getCachedBitset, openPostings } from './postings.js';
 import { getInflections, getPrefixVariants } from './words.js';
 
 // Ranks the typed form slightly above its variants: "roses" still leads with the best of "rose".
@@ -15,6 +15,10 @@ export function openVocabulary(data) {
   const tagPostings = openPostings(data.tagPostings, 'tag');
   const tags = data.tags.map((tag, row) => ({ ...tag, row }));
   const findRow = (word) => findLowerBound(word, getWord, 0, words.length);
+
+  // Tag lists are the longest: building all their bitsets within one query would exceed a frame.
+  const entryCount = Math.max(...data.countOffsets);
+  for (const { row } of tags) getCachedBitset(tagPostings.getSpan(row, row + 1), entryCount);
 
   /** The words and tags in the lexicographic range [first, last]. */
   function getRangeClause(first, last, bonus) {

@@ -17,6 +17,7 @@ import {
   getTextField
 } from './support/contrast.js';
 import { swatchHexes } from './support/editor.js';
+import { getTiles, openExplore } from './support/explore.js';
 import { grantPro } from './support/pro.js';
 
 const HEXES = ['#777777', '#FFFFFF', '#111111', '#D62728', '#2CA02C'];
@@ -120,6 +121,19 @@ test.describe('with a saved palette', () => {
     await expect(getBackgroundField(page)).toHaveValue('#FFFFFF');
     await expectAccessible(page);
   });
+});
+
+test('a palette saved from the library can be chosen in the tab', async ({ page }) => {
+  await openExplore(page);
+  await getTiles(page).first().click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Saved')).toBeVisible();
+  const [firstHex] = await swatchHexes(page);
+  await button(page, 'Back').click();
+  await openTab(page, 'Contrast');
+  await page.getByRole('button', { name: 'Pick from a palette' }).click();
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await expect(page.getByRole('radio', { name: `${firstHex} as text` })).toBeVisible();
 });
 
 test.describe('the grid of eight colors', () => {

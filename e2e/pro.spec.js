@@ -8,6 +8,7 @@ import {
   shown,
   test
 } from './support/app.js';
+import { readClipboard } from './support/clipboard.js';
 import { expectSlots, openEditor, swatchHexes } from './support/editor.js';
 import { bringToFront, grantPro, lapsePro, simulateStore } from './support/pro.js';
 
@@ -96,7 +97,7 @@ test.describe('a palette of seven slots after Pro lapses', () => {
 
   test('all HEX values can be copied', async ({ page }) => {
     await button(page, 'Copy HEX values').click();
-    const clipboardText = await page.evaluate(() => navigator.clipboard.readText());
+    const clipboardText = await readClipboard(page);
     expect(clipboardText.match(/#\w{6}/g)).toEqual(SEVEN_HEXES);
   });
 

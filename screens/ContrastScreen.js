@@ -37,8 +37,8 @@ export default function ContrastScreen({ navigation, route }) {
   const hexes = hexesOf(subject.slots);
   const pair = pickedPair ?? (hexes.length > 0 ? strongestPair(hexes) : OPENING_PAIR);
 
-  function choosePalette(paletteId) {
-    setChosenSource({ paletteId });
+  function choosePalette(nextSource) {
+    setChosenSource(nextSource);
     setPair(null);
   }
 

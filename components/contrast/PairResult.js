@@ -7,7 +7,7 @@ import AppText from '../AppText.js';
 import Panel from '../Panel.js';
 import VerdictTable from './VerdictTable.js';
 
-/** The live sample as seen in `view`, over the ratio and verdicts of the true colors. */
+/** The ratio, a sample simulated for `view`, and the verdicts. `view` affects only the sample. */
 export default function PairResult({ pair: { text, background }, view, action }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -17,14 +17,6 @@ export default function PairResult({ pair: { text, background }, view, action })
 
   return (
     <Panel flush>
-      <View testID="contrast-sample" style={[styles.sample, { backgroundColor }]}>
-        <AppText color={ink} maxFontSizeMultiplier={1.5} style={styles.large}>
-          {t('contrast.sample.large')}
-        </AppText>
-        <AppText color={ink} maxFontSizeMultiplier={1.5} style={styles.normal}>
-          {t('contrast.sample.normal')}
-        </AppText>
-      </View>
       <View style={styles.summary}>
         <View
           accessible
@@ -46,6 +38,14 @@ export default function PairResult({ pair: { text, background }, view, action })
         </View>
         {action}
       </View>
+      <View testID="contrast-sample" style={[styles.sample, { backgroundColor }]}>
+        <AppText color={ink} maxFontSizeMultiplier={1.5} style={styles.large}>
+          {t('contrast.sample.large')}
+        </AppText>
+        <AppText color={ink} maxFontSizeMultiplier={1.5} style={styles.normal}>
+          {t('contrast.sample.normal')}
+        </AppText>
+      </View>
       <VerdictTable result={result} />
     </Panel>
   );
@@ -63,8 +63,8 @@ const useStyles = themed(({ colors, space }) => ({
     justifyContent: 'space-between',
     gap: space.sm,
     padding: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.sunken
+    borderBottomWidth: 1,
+    borderBottomColor: colors.sunken
   },
   ratio: { flexDirection: 'row', alignItems: 'baseline', gap: space.xxs }
 }));

@@ -39,9 +39,9 @@ export default function PaletteChoices({ title, hexes, pair, onChange, onChooseP
       {isChoosing && (
         <PaletteChooser
           onClose={() => setChoosing(false)}
-          onChoose={(paletteId) => {
+          onChoose={(source) => {
             setChoosing(false);
-            onChoosePalette(paletteId);
+            onChoosePalette(source);
           }}
         />
       )}

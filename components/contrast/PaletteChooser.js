@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes.js';
 import usePalettes from '../../hooks/usePalettes.js';
+import useSavedEntries from '../../hooks/useSavedEntries.js';
 import useShowTab from '../../hooks/useShowTab.js';
 import { themed } from '../../hooks/useTheme.js';
-import { filterByWords, hexesOf, wordsOfPalette } from '../../libs/palette/index.js';
+import useWordFilter from '../../hooks/useWordFilter.js';
+import { hexesOf, wordsOfEntry, wordsOfPalette } from '../../libs/palette/index.js';
 import AppText from '../AppText.js';
 import ColorStrip from '../ColorStrip.js';
 import EmptyState from '../EmptyState.js';
@@ -12,24 +14,51 @@ import ListRow from '../ListRow.js';
 import SearchField from '../SearchField.js';
 import Sheet from '../Sheet.js';
 
-const MOST_LISTED = 30;
-const WORTH_SEARCHING = 8;
+const MAX_ROW_COUNT = 30;
+const MIN_COUNT_FOR_SEARCH = 8;
 
-/** A sheet of the user's saved palettes. */
+const isLibraryPalette = ({ kind }) => kind === 'palette';
+
+const getSearchWords = (item) =>
+  isLibraryPalette(item) ? wordsOfEntry(item) : wordsOfPalette(item);
+
+const toRow = (item) =>
+  isLibraryPalette(item)
+    ? { title: item.name, hexes: item.hexes, source: { entryId: item.id } }
+    : { title: item.title, hexes: hexesOf(item.slots), source: { paletteId: item.id } };
+
+/** Lists own and saved library palettes. `onChoose(source)` receives params for useSubject. */
 export default function PaletteChooser({ onChoose, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const showTab = useShowTab();
   const palettes = usePalettes();
-  const [query, setQuery] = useState('');
-  const found = filterByWords(palettes, query, wordsOfPalette);
+  const entries = useSavedEntries();
+  const items = useMemo(
+    () => [...palettes, ...entries.filter(isLibraryPalette)],
+    [entries, palettes]
+  );
+  const { matches, isSearching, field } = useWordFilter(items, getSearchWords);
 
-  function explore() {
+  function openExplore() {
     onClose();
     showTab(ROUTES.explore);
   }
 
-  const remark = (text) => (
+  function renderRow(item) {
+    const { title, hexes, source } = toRow(item);
+    return (
+      <ListRow
+        key={item.id}
+        title={title}
+        leading={<ColorStrip rounded hexes={hexes} height={36} style={styles.strip} />}
+        trailing={null}
+        onPress={() => onChoose(source)}
+      />
+    );
+  }
+
+  const renderCaption = (text) => (
     <AppText variant="caption" tone="muted" style={styles.inset}>
       {text}
     </AppText>
@@ -37,34 +66,21 @@ export default function PaletteChooser({ onChoose, onClose }) {
 
   return (
     <Sheet visible flush title={t('contrast.palette.choose')} onClose={onClose}>
-      {palettes.length === 0 && (
+      {items.length === 0 && (
         <EmptyState
           icon="color-palette-outline"
           title={t('contrast.palette.noneTitle')}
           message={t('contrast.palette.noneMessage')}
-          action={{ label: t('contrast.palette.explore'), onPress: explore }}
+          action={{ label: t('contrast.palette.explore'), onPress: openExplore }}
         />
       )}
-      {palettes.length >= WORTH_SEARCHING && (
-        <SearchField
-          label={t('contrast.palette.search')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.inset}
-        />
+      {items.length >= MIN_COUNT_FOR_SEARCH && (
+        <SearchField label={t('contrast.palette.search')} style={styles.inset} {...field} />
       )}
-      {found.slice(0, MOST_LISTED).map(({ id, title, slots }) => (
-        <ListRow
-          key={id}
-          title={title}
-          leading={<ColorStrip rounded hexes={hexesOf(slots)} height={36} style={styles.strip} />}
-          trailing={null}
-          onPress={() => onChoose(id)}
-        />
-      ))}
-      {found.length === 0 && query !== '' && remark(t('contrast.palette.noMatch'))}
-      {found.length > MOST_LISTED &&
-        remark(t('contrast.palette.more', { shown: MOST_LISTED, total: found.length }))}
+      {matches.slice(0, MAX_ROW_COUNT).map(renderRow)}
+      {isSearching && matches.length === 0 && renderCaption(t('contrast.palette.noMatch'))}
+      {matches.length > MAX_ROW_COUNT &&
+        renderCaption(t('contrast.palette.more', { shown: MAX_ROW_COUNT, total: matches.length }))}
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ const CATALOG = [
 ];
 
 /** What `simulate` accepts; docs/billing.md says what each does. */
-export const OUTCOMES = ['success', 'cancel', 'failure', 'timeout', 'slow', 'offline'];
+const OUTCOMES = ['success', 'cancel', 'failure', 'timeout', 'slow', 'offline'];
 
 // As in the stores, anyone who has ever subscribed has had their trial.
 const trialDaysFor = (productId, grants) =>

@@ -11,7 +11,7 @@ export const NO_ENTITLEMENT = Object.freeze({
   source: 'subscription'
 });
 
-export const sourceOf = (productId) => (productId === PRODUCTS.pass ? 'pass' : 'subscription');
+const getSource = (productId) => (productId === PRODUCTS.pass ? 'pass' : 'subscription');
 
 const isUnexpired = ({ expiresAt }, now) => Date.parse(expiresAt) > now;
 
@@ -30,7 +30,7 @@ export function toEntitlement(value) {
     productId,
     expiresAt: new Date(expiry).toISOString(),
     isTrial: isTrial === true,
-    source: sourceOf(productId)
+    source: getSource(productId)
   };
 }
 

@@ -1,7 +1,7 @@
 import { hueGap } from '../color/index.js';
 
 /** Below this C*, a color counts as a neutral and has no say in harmony. */
-export const NEUTRAL_CHROMA = 8;
+const NEUTRAL_CHROMA = 8;
 
 const { abs, max, min } = Math;
 

@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes.js';
 import useLibrary from '../../hooks/useLibrary.js';
-import useSavedItems from '../../hooks/useSavedItems.js';
+import useSavedEntries from '../../hooks/useSavedEntries.js';
 import useShowTab from '../../hooks/useShowTab.js';
 import useWordFilter from '../../hooks/useWordFilter.js';
 import { wordsOfEntry } from '../../libs/palette/index.js';
@@ -19,12 +18,8 @@ const renderTile = (entry) => <EntryTile entry={entry} />;
 export default function SavedEntries() {
   const { t } = useTranslation();
   const showTab = useShowTab();
-  const { status, library, retry } = useLibrary();
-  const items = useSavedItems();
-  const entries = useMemo(
-    () => items.map(({ libraryEntryId }) => library?.entryById(libraryEntryId)).filter(Boolean),
-    [items, library]
-  );
+  const { status, retry } = useLibrary();
+  const entries = useSavedEntries();
   const { matches, isSearching, field } = useWordFilter(entries, wordsOfEntry);
 
   if (status !== 'ready') return <SubjectFallback subject={{ status, retry }} />;

@@ -22,6 +22,7 @@ describe('viewBox', () => {
     ['a cubic curve', '<path d="M0 0C0 40 10 40 10 0"/>', '0 0 10 30'],
     ['a quadratic curve', '<path d="M0 0Q5 40 10 0"/>', '0 0 10 20'],
     ['implicit commands', '<path d="m1,1,4,0,0,4h1 2z"/>', '1 1 7 4'],
+    ['a hidden shape', createBox('visibility="hidden"'), '10 20 80 40'],
     ['no content', '', '0 0 300 150']
   ])('is measured for an unsized file with %s', (_, content, expectedViewBox) => {
     expect(readContent(content, '').drawing.viewBox).toBe(expectedViewBox);

@@ -5,6 +5,7 @@ import { lengthOf } from './measure.js';
 import { makeNode } from './node.js';
 import { applyFill, applyStroke, isStrokeFirst } from './paints.js';
 import { pairsOf } from './pathData.js';
+import { transformOf } from './transform.js';
 import { aspectOf } from './viewport.js';
 
 const RASTER_DATA = /^data:(?!image\/svg)[^,]*;base64,/i;
@@ -55,8 +56,14 @@ export const isHidden = ({ inherited: { visibility } }) =>
 
 export function drawShape(reader, item, into) {
   const { element, style, scope } = item;
-  const node = isHidden(style) ? null : SHAPES[element.name](item);
+  const node = SHAPES[element.name](item);
   if (!node) return;
+  if (isHidden(style)) {
+    // A hidden shape paints nothing, but it contributes to its group's bounding box.
+    Object.assign(node.props, { fill: 'none', transform: transformOf(reader, item) });
+    if (!scope.isClip) reader.add(into, node);
+    return;
+  }
   if (scope.isClip) {
     node.props.clipRule = style.inherited['clip-rule'] === 'evenodd' ? 'evenodd' : 'nonzero';
     reader.add(into, withEffects(reader, item, node));

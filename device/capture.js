@@ -1,23 +1,19 @@
-import { File } from 'expo-file-system';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { captureRef } from 'react-native-view-shot';
 
 export const capture = {
   /** A view as PNG bytes of exactly `width` × `height` pixels, with its transparency. */
   async toPng(ref, { width, height }) {
-    // On iOS view-shot takes points and answers with a bare path; on Android, pixels and a URI.
-    const isIos = Platform.OS === 'ios';
-    const unit = isIos ? PixelRatio.get() : 1;
-    const shot = await captureRef(ref, {
+    // view-shot takes `width` and `height` in points on iOS, and in pixels on Android.
+    const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    const base64 = await captureRef(ref, {
       format: 'png',
-      result: 'tmpfile',
-      width: width / unit,
-      height: height / unit
+      // Expo Go on Android cannot read view-shot's temporary directory.
+      result: 'base64',
+      width: width / pixelsPerUnit,
+      height: height / pixelsPerUnit
     });
-    try {
-      return await new File(isIos ? `file://${shot}` : shot).bytes();
-    } finally {
-      releaseCapture(shot);
-    }
+    return fromBase64(base64);
   }
 };

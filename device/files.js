@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 /** Writes a string or bytes to `path` under `directory`, creating parents, and returns the URI. */
 export function writeFile(directory, path, data) {
@@ -13,10 +14,13 @@ export function writeFile(directory, path, data) {
 export const files = {
   /** Resolves to null if the user cancels. Nothing is read until `readBytes` is called. */
   async pick({ types = ['*/*'] } = {}) {
-    const { canceled, assets } = await getDocumentAsync({ type: types });
+    const { canceled, assets } = await getDocumentAsync({
+      type: types,
+      // Expo Go on Android cannot read the picker's cache directory, but can read a content URI.
+      copyToCacheDirectory: Platform.OS === 'ios'
+    });
     if (canceled) return null;
     const [{ name, uri }] = assets;
-    // Android's document providers may omit the size, so it is taken from the picker's cached copy.
     const file = new File(uri);
     return { name, size: file.size, readBytes: () => file.bytes() };
   },

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { files, writeFile } from '../../device/files.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -18,7 +19,7 @@ describe('pick', () => {
     expect(await files.pick()).toBeNull();
   });
 
-  test('returns the original name and the size of the cached copy', async () => {
+  test('returns the original name and the size of the file', async () => {
     stubPickedFile();
     expect(await files.pick()).toMatchObject({ name: 'Brand.ase', size: BYTES.length });
   });
@@ -32,7 +33,15 @@ describe('pick', () => {
   test('passes the MIME types to the picker', async () => {
     stubPickedFile();
     await files.pick({ types: ['image/svg+xml'] });
-    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: ['image/svg+xml'] });
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ type: ['image/svg+xml'] })
+    );
+  });
+
+  test('copies the file to the cache on iOS only', async () => {
+    stubPickedFile();
+    await files.pick();
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
   });
 });
 

@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import CrashBoundary from './components/CrashBoundary.js';
 import FlashHost from './components/FlashHost.js';
+import ThemeProvider from './components/ThemeProvider.js';
 import { provideServices } from './hooks/services.js';
 import { restoreDraft } from './hooks/useDraft.js';
 import { warmLibrary } from './hooks/useLibrary.js';
@@ -60,10 +61,12 @@ export default function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <CrashBoundary onError={handleCrash}>
-          <Navigation ignoresLaunchUrl={hasCrashed} onReady={handleNavigationReady} />
-        </CrashBoundary>
-        <FlashHost />
+        <ThemeProvider>
+          <CrashBoundary onError={handleCrash}>
+            <Navigation ignoresLaunchUrl={hasCrashed} onReady={handleNavigationReady} />
+          </CrashBoundary>
+          <FlashHost />
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { THEMES } from '../constants/theme.js';
 
+export const ThemeContext = createContext(THEMES.light);
+
 export default function useTheme() {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return useContext(ThemeContext);
 }
 
 /** Makes a hook that gives a component's style sheet, created once for each theme. */

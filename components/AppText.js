@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { MAX_FONT_SCALE } from '../constants/theme.js';
 import useTheme, { themed } from '../hooks/useTheme.js';
 
 /** `variant` names a type style and `tone` a theme color; `color` is for ink on a swatch. */
@@ -15,7 +16,7 @@ export default function AppText({
   const styles = useStyles();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles[variant],

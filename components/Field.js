@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { themed } from '../hooks/useTheme.js';
-import useVoiceOverAnnouncement from '../hooks/useVoiceOverAnnouncement.js';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 import InputBox from './InputBox.js';
 
 /** A labeled text input with its error or hint under it. Other props, and ref, reach the input. */
 export default function Field({ label, hideLabel, error, hint, style, ...props }) {
   const styles = useStyles();
-  useVoiceOverAnnouncement(error);
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -17,7 +17,7 @@ export default function Field({ label, hideLabel, error, hint, style, ...props }
       )}
       <InputBox aria-label={label} invalid={!!error} {...props} />
       {!!error && (
-        <AppText role="alert" aria-live="polite" variant="label" tone="danger">
+        <AppText role="alert" variant="label" tone="danger">
           {error}
         </AppText>
       )}

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useFlash from '../hooks/useFlash.js';
@@ -21,7 +21,7 @@ function Bubble({ message: { message, tone } }) {
   );
 }
 
-/** Shows flash messages above the bottom bar. Touches pass through it. */
+/** Shows flash messages above the bottom bar and the keyboard. Touches pass through it. */
 export default function FlashHost() {
   const { size, space } = useTheme();
   const styles = useStyles();
@@ -32,20 +32,23 @@ export default function FlashHost() {
   useEffect(() => host.current.showMessage(notice), [notice]);
 
   return (
-    <View style={[styles.layer, { bottom }]}>
-      <FlashMessage
-        ref={host}
-        position="bottom"
-        autoHide={false}
-        canRegisterAsDefault={false}
-        MessageComponent={Bubble}
-      />
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View style={[styles.anchor, { marginBottom: bottom }]}>
+        <FlashMessage
+          ref={host}
+          position="bottom"
+          autoHide={false}
+          canRegisterAsDefault={false}
+          MessageComponent={Bubble}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themed(({ colors, radius, shadow, space }) => ({
-  layer: { position: 'absolute', top: 0, left: space.lg, right: space.lg, pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  anchor: { flex: 1, marginHorizontal: space.lg },
   bubble: {
     maxWidth: '100%',
     alignSelf: 'center',

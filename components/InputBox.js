@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../constants/theme.js';
 import useTheme, { themed } from '../hooks/useTheme.js';
 
 /** The outlined text input under Field and SearchField. */
@@ -22,7 +23,7 @@ export default function InputBox({
       <TextInput
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
         onFocus={(event) => {
           setFocused(true);

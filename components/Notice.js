@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import useTheme, { themed } from '../hooks/useTheme.js';
-import useVoiceOverAnnouncement from '../hooks/useVoiceOverAnnouncement.js';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
@@ -17,11 +17,12 @@ export default function Notice({ tone = 'info', icon, title, message, action, ch
   const { colors } = useTheme();
   const styles = useStyles();
   const look = LOOKS[tone];
-  useVoiceOverAnnouncement(tone === 'error' && (title || message));
+  useAnnouncement(tone === 'error' && (title || message));
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      aria-live={tone === 'error' ? undefined : 'polite'}
+      collapsable={false}
       style={[styles.notice, { backgroundColor: colors[`${look.ink}Soft`] }, style]}
     >
       <Icon name={icon ?? look.icon} size={18} tone={look.ink} />

@@ -8,6 +8,7 @@ import FlashHost from './FlashHost.js';
 /**
  * What Sheet and Dialog share: a scrim, the keyboard and Android's back button. It steps aside
  * while another screen, such as the Paywall, is on top, so keep its state in the caller.
+ * `isSharing` defers that: unmounting a Modal under the iOS share sheet leaves it blocking touches.
  */
 export default function Overlay({
   visible,
@@ -15,12 +16,14 @@ export default function Overlay({
   onClose,
   onBack = onClose,
   clear,
+  isSharing,
   style,
   children
 }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  if (!useIsFocused() || !visible) return null;
+  const isFocused = useIsFocused();
+  if (!visible || (!isFocused && !isSharing)) return null;
 
   return (
     <Modal
@@ -40,6 +43,7 @@ export default function Overlay({
         />
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
           <View
+            collapsable={false}
             onAccessibilityEscape={() => onBack()}
             style={[styles.stage, { marginTop: top }, style]}
           >

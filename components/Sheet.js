@@ -46,6 +46,7 @@ export default function Sheet({
   footer,
   flush,
   clear,
+  isSharing,
   children,
   ...scrollProps
 }) {
@@ -58,6 +59,7 @@ export default function Sheet({
       onClose={onClose}
       onBack={onBack}
       clear={clear}
+      isSharing={isSharing}
       style={styles.dock}
     >
       <Surface>

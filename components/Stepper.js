@@ -16,7 +16,13 @@ export default function Stepper({ label, value, min, max, lockedUp, onChange }) 
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="heading" centered tabular aria-live="polite" style={styles.value}>
+      <AppText
+        variant="heading"
+        centered
+        tabular
+        accessibilityLiveRegion="polite"
+        style={styles.value}
+      >
         {value}
       </AppText>
       <IconButton

@@ -1,3 +1,5 @@
+export const MAX_FONT_SCALE = 2;
+
 const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 const radius = { control: 8, sheet: 20, round: 999 };
 const size = { touch: 44, button: 50, header: 56, tabBar: 58, fab: 56, content: 680 };

@@ -67,6 +67,7 @@ export default function useExportTask() {
 
   return {
     failure,
+    isSharing: runningTasks.some(({ action }) => action === 'share'),
     run,
     shareFile,
     shareText: (id, text) => run('share', id, () => services().sharing.shareText(text)),

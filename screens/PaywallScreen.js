@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import IconButton from '../components/IconButton.js';
 import Loading from '../components/Loading.js';
 import Notice from '../components/Notice.js';
@@ -19,6 +18,7 @@ import { flash } from '../hooks/useFlash.js';
 import useProducts from '../hooks/useProducts.js';
 import useProStatus from '../hooks/useProStatus.js';
 import { themed } from '../hooks/useTheme.js';
+import useWindowMetrics from '../hooks/useWindowMetrics.js';
 
 // Below this window height the plans precede the feature list, so that prices need no scrolling.
 const COMPACT_HEIGHT = 720;
@@ -27,7 +27,7 @@ export default function PaywallScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowMetrics();
   const { status, products, retry } = useProducts();
   const { isPro, hasLapsed, title, message } = useProStatus();
   const checkout = useCheckout();

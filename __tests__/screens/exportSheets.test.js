@@ -12,6 +12,7 @@ import { renderScreen } from '../support/renderScreen.js';
 jest.mock('../../hooks/useSlotNames.js', () => (slots) => slots.map(() => 'Named'));
 jest.mock('../../hooks/useAccount.js', () => () => ({ user: { id: 'user' }, available: true }));
 jest.mock('../../network/keptExports.js', () => ({ keepExport: jest.fn() }));
+jest.mock('../../hooks/useProGate.js', () => () => ({ guard: (action) => action() }));
 jest.useFakeTimers();
 
 const PALETTE = { title: 'Harbor', slots: [makeSlot('#264653'), makeSlot('#FAF3E0')] };

@@ -105,8 +105,9 @@ test('the free scene replaces a Pro scene when Pro expires', async () => {
 
 describe('the export sheet', () => {
   let services;
+  let navigation;
   beforeEach(async () => {
-    ({ services } = await openVisualizer({
+    ({ services, navigation } = await openVisualizer({
       title: '../Harbor: a very long working title for a client'
     }));
     await buyPro();
@@ -129,8 +130,17 @@ describe('the export sheet', () => {
     expect(screen.getByLabelText('Export image')).toBeOnTheScreen();
   });
 
-  test('closes when Pro expires', async () => {
+  test('opens the Paywall instead of sharing after Pro expires', async () => {
     await expirePro(services);
-    expect(screen.queryByLabelText('Share PNG')).toBeNull();
+    pressControl('Share PNG');
+    expect(navigation.getCurrentRoute().name).toBe(ROUTES.paywall);
+  });
+
+  test('stays mounted under the share sheet when a link opens another screen', async () => {
+    services.sharing.share.mockReturnValue(new Promise(() => {}));
+    pressControl('Share PNG');
+    await waitFor(() => expect(services.sharing.share).toHaveBeenCalled());
+    act(() => navigation.navigate(ROUTES.sharedPalette));
+    expect(screen.getByLabelText('Share PNG', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });

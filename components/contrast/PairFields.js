@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import IconButton from '../IconButton.js';
 import ColorField from './ColorField.js';
 
@@ -10,7 +11,7 @@ const SIDE_BY_SIDE_WIDTH = 360;
 export default function PairFields({ pair, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const isWide = width / fontScale >= SIDE_BY_SIDE_WIDTH;
 
   const field = (side) => (

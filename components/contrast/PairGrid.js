@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import useTheme, { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import { inkFor } from '../../libs/color/index.js';
 import { simulateVision } from '../../libs/vision/index.js';
 import AppText from '../AppText.js';
@@ -17,7 +18,7 @@ export default function PairGrid({ hexes, rows, view, onOpen }) {
   const { t } = useTranslation();
   const { size } = useTheme();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const cell = [styles.cell, { width: size.touch * Math.max(1, fontScale) }];
   const fitsFullHex = width / hexes.length >= FULL_HEX_WIDTH * fontScale;
   const seen = hexes.map((hex) => simulateVision(hex, view));

@@ -1,7 +1,8 @@
 import { memo, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { moveSlot } from '../../hooks/slotActions.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import DraggableRow from './DraggableRow.js';
 import SlotBand from './SlotBand.js';
 
@@ -10,7 +11,7 @@ const NO_MOVE = { fromIndex: -1, toIndex: -1 };
 
 /** The bands divide the viewport height equally, and scroll when that is under the minimum. */
 function SlotBands({ slots, names, onPick, onMore }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [draggedKey, setDraggedKey] = useState(null);
   const pendingMove = useSharedValue(NO_MOVE);

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
-import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 import useColumns from '../../hooks/useColumns.js';
 import useFilters from '../../hooks/useFilters.js';
 import useResults from '../../hooks/useResults.js';
 import { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import { createRows } from '../../libs/search/index.js';
 import ResultRow from './ResultRow.js';
 import ResultsHeader from './ResultsHeader.js';
@@ -18,7 +19,7 @@ const getRowKey = (row, index) => String(index);
 const ResultList = memo(function ResultList({ library, query }) {
   const styles = useStyles();
   const { result, entries, loadMore } = useResults(library, query);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const minColumnCount = fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
   const columnCount = Math.max(useColumns(TILE_WIDTH * fontScale), minColumnCount);
   const rows = useMemo(

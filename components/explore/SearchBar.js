@@ -28,6 +28,7 @@ function TextQueryField() {
   );
 }
 
+// No `selectTextOnFocus`: Android applies it when `width` changes, and selects the first character.
 function HexQueryField() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -50,7 +51,6 @@ function HexQueryField() {
       autoCorrect={false}
       spellCheck={false}
       enterKeyHint="search"
-      selectTextOnFocus
       style={[styles.field, { width }]}
       inputStyle={styles.hexInput}
     />

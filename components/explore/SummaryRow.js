@@ -8,7 +8,7 @@ export default function SummaryRow({ action: { label, onPress }, children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.summary}>
+      <View aria-live="polite" collapsable={false} style={styles.summary}>
         {children}
       </View>
       <Tappable label={label} onPress={onPress} style={styles.action}>

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { strToU8 } from 'fflate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PRO_FEATURES } from '../../constants/proFeatures.js';
 import { ROUTES } from '../../constants/routes.js';
 import useAccount from '../../hooks/useAccount.js';
 import useExportTask, { makeFile } from '../../hooks/useExportTask.js';
 import { flash } from '../../hooks/useFlash.js';
+import useProGate from '../../hooks/useProGate.js';
 import { themed } from '../../hooks/useTheme.js';
 import { keepExport } from '../../network/keptExports.js';
 import ListRow from '../ListRow.js';
@@ -19,9 +21,13 @@ function OpenSheet({ onClose, title, formats }) {
   const navigation = useNavigation();
   const { user, available } = useAccount();
   const task = useExportTask();
+  // Pro can expire while the sheet is open.
+  const { guard } = useProGate(PRO_FEATURES.artworkExport);
   const [keptIds, setKeptIds] = useState([]);
 
-  const keep = (format) =>
+  const shareFormat = (format) => task.shareFile(format.id, () => makeFile(title, format));
+
+  const keepFormat = (format) =>
     task.run('keep', format.id, async () => {
       const { data, ...file } = await makeFile(title, format);
       await keepExport({ ...file, bytes: typeof data === 'string' ? strToU8(data) : data });
@@ -39,6 +45,7 @@ function OpenSheet({ onClose, title, formats }) {
   return (
     <Sheet
       visible
+      isSharing={task.isSharing}
       title={t('exports.title')}
       onClose={onClose}
       footer={task.failure && <FailureNotice failure={task.failure} />}
@@ -49,8 +56,8 @@ function OpenSheet({ onClose, title, formats }) {
           format={format}
           task={task}
           isKept={keptIds.includes(format.id)}
-          onShare={() => task.shareFile(format.id, () => makeFile(title, format))}
-          onKeep={user && (() => keep(format))}
+          onShare={() => guard(() => shareFormat(format))}
+          onKeep={user && (() => guard(() => keepFormat(format)))}
         />
       ))}
       {available && (

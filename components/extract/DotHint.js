@@ -6,7 +6,7 @@ export default function DotHint() {
   const { t } = useTranslation();
   const selected = useExtraction((state) => state.selected);
   return (
-    <AppText aria-live="polite" variant="caption" tone="muted" centered>
+    <AppText accessibilityLiveRegion="polite" variant="caption" tone="muted" centered>
       {selected === null ? t('extract.dragHint') : t('extract.tapHint', { number: selected + 1 })}
     </AppText>
   );

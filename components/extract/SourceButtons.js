@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { ROUTES } from '../../constants/routes.js';
 import useExtraction, { choosePhoto } from '../../hooks/useExtraction.js';
 import { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import Button from '../Button.js';
 
 /** Narrower than this, the two labels fit on one line only without their icons. */
@@ -15,7 +16,7 @@ export default function SourceButtons({ isQuiet }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isChoosing = useExtraction((state) => state.isChoosing);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const hasIcons = width / fontScale >= ROOM_FOR_ICONS;
   return (
     <View style={styles.row}>

@@ -40,7 +40,7 @@ function OpenSheet({ title, slots, capture, onClose }) {
     setPreviewFormat(format);
   }
 
-  const sheetProps = { visible: true, ref: scrollViewRef, onClose };
+  const sheetProps = { isSharing: task.isSharing, visible: true, ref: scrollViewRef, onClose };
   const failureNotice = task.failure && <FailureNotice failure={task.failure} />;
   if (!previewFormat) {
     return (

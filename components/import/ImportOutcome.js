@@ -48,7 +48,7 @@ export default function ImportOutcome({ source: { found, error, file, isReading 
   };
   return (
     <>
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         <AppText role="heading" variant="heading">
           {t('handoff.import.found', { count: found.colors.length })}
         </AppText>

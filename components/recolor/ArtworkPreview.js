@@ -1,7 +1,8 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import useTheme, { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import Chip from '../Chip.js';
 import ArtworkDrawing from './ArtworkDrawing.js';
 import Checkerboard from './Checkerboard.js';
@@ -19,7 +20,7 @@ export default function ArtworkPreview({ drawing, colors }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const windowSize = useWindowDimensions();
+  const windowSize = useWindowMetrics();
   const [showsOriginal, setShowsOriginal] = useState(false);
   const [hasDarkBackdrop, setHasDarkBackdrop] = useState(false);
 

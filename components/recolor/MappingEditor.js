@@ -86,7 +86,7 @@ export default function MappingEditor({ record, artwork, palette }) {
         )}
       </ScrollView>
       <RecolorExportSheet
-        visible={isExportOpen && !locked}
+        visible={isExportOpen}
         onClose={() => setExportOpen(false)}
         artwork={artwork}
         colors={colors}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import useTheme, { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import AppText from '../AppText.js';
 import SourceColorTile from './SourceColorTile.js';
 
@@ -10,7 +11,7 @@ export default function SourceColorGrid({ sourceColors, mapping, slotColors, sel
   const { t } = useTranslation();
   const { size, space } = useTheme();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const widthWithGap = Math.min(width, size.content) - 2 * space.lg + space.sm;
   const minColumnWidth = MIN_TILE_WIDTH * fontScale + space.sm;
   const columnCount = Math.max(1, Math.floor(widthWithGap / minColumnWidth));

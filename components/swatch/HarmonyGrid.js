@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import useStartEditing from '../../hooks/useStartEditing.js';
 import { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import { harmoniesOf } from '../../libs/harmony/index.js';
 import { makeSlot } from '../../libs/palette/index.js';
 import AppText from '../AppText.js';
@@ -14,7 +15,7 @@ const NARROWEST_TILE = 116;
 export default function HarmonyGrid({ hex, name }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
+  const minWidth = NARROWEST_TILE * useWindowMetrics().fontScale;
   const startEditing = useStartEditing();
   const harmonies = harmoniesOf(hex);
 

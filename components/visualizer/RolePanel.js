@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { themed } from '../../hooks/useTheme.js';
+import useWindowMetrics from '../../hooks/useWindowMetrics.js';
 import { inkFor } from '../../libs/color/index.js';
 import { ROLES, findIllegibleGrounds } from '../../libs/roles/index.js';
 import { simulateVision } from '../../libs/vision/index.js';
@@ -18,7 +19,7 @@ const MAX_COLUMN_COUNT = 3;
 export default function RolePanel({ roles: { paint, cycle, reset, isChanged }, view, width }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const fittingCount = Math.floor(width / (MIN_SWATCH_WIDTH * fontScale));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   const swatchWidth = Math.floor(width / columnCount);

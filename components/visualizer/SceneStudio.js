@@ -45,9 +45,6 @@ export default function SceneStudio({ title, slots, faces }) {
   const lettering = useMemo(() => createLettering(faces, title), [faces, title]);
   const look = useMemo(() => ({ paint, lettering, view }), [paint, lettering, view]);
 
-  // Pro expired while the export sheet was open.
-  if (isExporting && exportGate.locked) setIsExporting(false);
-
   return (
     <View style={styles.container}>
       <CategoryTabs />

@@ -28,7 +28,7 @@ const expirePro = ({ billing }) =>
     await refreshPro();
   });
 
-/** Opens the Visualizer as a free user, on the first scene. */
+/** Opens the Visualizer as a free user, on the first scene and with the initial roles. */
 async function openVisualizer({ hexes = HARBOR, title = 'Harbor' } = {}) {
   const rendered = renderScreen(VisualizerScreen, {
     params: { unsaved: { title, slots: hexes.map((hex) => makeSlot(hex)) } },
@@ -42,6 +42,7 @@ async function openVisualizer({ hexes = HARBOR, title = 'Harbor' } = {}) {
   await act(refreshPro);
   fireEvent.press(await screen.findByLabelText('Interface'));
   pressControl('Banking');
+  pressControl('Reset roles');
   return rendered;
 }
 

@@ -1,14 +1,25 @@
 import { Pressable } from 'react-native';
+import useDoubleTapGuard from '../hooks/useDoubleTapGuard.js';
 import { themed } from '../hooks/useTheme.js';
 
 /** The base of every control: a role, a label, and a visible answer to a press. */
-export default function Tappable({ label, role = 'button', shrink, disabled, style, ...props }) {
+export default function Tappable({
+  label,
+  role = 'button',
+  shrink,
+  disabled,
+  onPress,
+  style,
+  ...props
+}) {
   const styles = useStyles();
+  const handlePress = useDoubleTapGuard(onPress);
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={handlePress}
       {...props}
       style={({ pressed }) => [
         style,

@@ -40,7 +40,7 @@ async function parseArtwork(bytes, signal, onProgress) {
  * could not be stored has a null `localUri`. `loading` is `{ fileName, progress }` and `failure` is
  * `{ fileName, error }`.
  */
-export default function useArtworkLoader({ paletteKey, slotColors }, onLoad) {
+export default function useArtworkLoader({ slotColors }, onLoad) {
   const [state, setState] = useState(IDLE);
   const activeController = useRef(null);
   useEffect(() => () => activeController.current?.abort(), []);
@@ -81,7 +81,7 @@ export default function useArtworkLoader({ paletteKey, slotColors }, onLoad) {
       sourceColors,
       mapping: autoMap(sourceColors, slotColors),
       localUri: null,
-      paletteKey,
+      mappingsByPalette: {},
       byteCount: bytes.byteLength,
       importedAt: new Date().toISOString()
     };

@@ -20,7 +20,11 @@ export default function useArtworkMapping(record, { paletteKey, slotColors }) {
   function saveMapping(nextMapping, previousMapping = null) {
     setState({ mapping: nextMapping, replacedMapping: previousMapping });
     if (!record.localUri) return;
-    updateImport(services(), { ...record, paletteKey, mapping: nextMapping }).catch(() =>
+    const mappingsByPalette = {
+      ...record.mappingsByPalette,
+      [paletteKey]: { mapping: nextMapping, slotColors }
+    };
+    updateImport(services(), { ...record, mapping: nextMapping, mappingsByPalette }).catch(() =>
       flash(t('common.writeFailed'), { tone: 'error' })
     );
   }

@@ -39,16 +39,25 @@ export const mappedColors = (mapping, slotColors) =>
     Object.entries(mapping).map(([source, slot]) => [source, slotColors[slot] ?? source])
   );
 
+/** The current index of the slot that was at `storedIndex`, found by color if it has moved. */
+function findSlotIndex(storedIndex, storedColors, slotColors) {
+  const color = storedColors[storedIndex];
+  const hasMoved = slotColors[storedIndex] !== color && slotColors.includes(color);
+  return hasMoved ? slotColors.indexOf(color) : storedIndex;
+}
+
 /**
- * The mapping stored in `record` if it was made for `paletteKey`, otherwise the auto-map. An entry
- * whose slot index is out of range falls back to its auto-mapped slot.
+ * The mapping that `record` stores for `paletteKey`, or the auto-map if it has none. An entry whose
+ * slot index is out of range falls back to its auto-mapped slot.
  */
 export function restoreMapping(record, paletteKey, slotColors) {
-  const storedMapping = record.paletteKey === paletteKey ? record.mapping : {};
+  const autoMapping = autoMap(record.sourceColors, slotColors);
+  const stored = record.mappingsByPalette[paletteKey];
+  if (!stored) return autoMapping;
   return Object.fromEntries(
-    Object.entries(autoMap(record.sourceColors, slotColors)).map(([source, autoIndex]) => [
-      source,
-      storedMapping[source] < slotColors.length ? storedMapping[source] : autoIndex
-    ])
+    Object.entries(autoMapping).map(([source, autoIndex]) => {
+      const slotIndex = findSlotIndex(stored.mapping[source], stored.slotColors, slotColors);
+      return [source, slotIndex < slotColors.length ? slotIndex : autoIndex];
+    })
   );
 }

@@ -37,14 +37,21 @@ test('mappedColors resolves KEEP to the source color', () => {
 });
 
 describe('restoreMapping', () => {
+  const mapping = { '#000000': 3, '#FFFFFF': KEEP };
   const record = {
-    paletteKey: 'first',
     sourceColors: ['#000000', '#FFFFFF'],
-    mapping: { '#000000': 3, '#FFFFFF': KEEP }
+    mappingsByPalette: { first: { mapping, slotColors: GRAYS } }
   };
 
+  test('follows a color to its new index after a reorder', () => {
+    expect(restoreMapping(record, 'first', GRAYS.toReversed())).toEqual({
+      '#000000': 1,
+      '#FFFFFF': KEEP
+    });
+  });
+
   test('returns the stored mapping for the same palette', () => {
-    expect(restoreMapping(record, 'first', GRAYS)).toEqual(record.mapping);
+    expect(restoreMapping(record, 'first', GRAYS)).toEqual(mapping);
   });
 
   test('auto-maps for another palette', () => {

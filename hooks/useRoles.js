@@ -1,15 +1,19 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { create } from 'zustand';
 import { companionFor, hexesOf } from '../libs/palette/index.js';
 import { cycleRole, createPaint } from '../libs/roles/index.js';
 import { services } from './services.js';
 
 const AUTOMATIC = {};
 
-/** The palette dealt out to scene roles. The user's choices last as long as its colors do. */
+// The roles that the user cycled since launch, keyed by the palette's comma-joined colors.
+const useChosenRoles = create(() => ({}));
+
+/** Assigns the colors of `slots` to scene roles. */
 export default function useRoles(slots) {
   const colors = hexesOf(slots).join();
-  const [choice, setChoice] = useState(null);
-  const chosen = choice?.colors === colors ? choice.roles : AUTOMATIC;
+  const chosen = useChosenRoles((rolesByColors) => rolesByColors[colors] ?? AUTOMATIC);
+  const setChosenRoles = (roles) => useChosenRoles.setState({ [colors]: roles });
 
   const paint = useMemo(() => {
     const hexes = colors.split(',');
@@ -18,8 +22,13 @@ export default function useRoles(slots) {
 
   function cycle(role) {
     services().haptics.tick();
-    setChoice({ colors, roles: cycleRole(paint.hexes, chosen, role) });
+    setChosenRoles(cycleRole(paint.hexes, chosen, role));
   }
 
-  return { paint, cycle, reset: () => setChoice(null), isChanged: Object.keys(chosen).length > 0 };
+  return {
+    paint,
+    cycle,
+    reset: () => setChosenRoles(AUTOMATIC),
+    isChanged: Object.keys(chosen).length > 0
+  };
 }

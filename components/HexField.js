@@ -8,7 +8,7 @@ const COULD_BECOME_HEX = /^\s*#?[0-9a-f]{0,5}$/i;
 /**
  * Edits the color `value`. `onChange(hex)` hears each valid color as it is typed, and
  * `onValidity(isValid)` whether the text is one. Unfinished text is an error once typing ends,
- * or at once with `strict`.
+ * or at once with `strict`. An error restores the color from before the typing began.
  */
 export default function HexField({ value, onChange, onValidity, strict, label, ...props }) {
   const { t } = useTranslation();
@@ -18,23 +18,29 @@ export default function HexField({ value, onChange, onValidity, strict, label, .
   const text = typed?.text ?? value;
   const isJudged = strict || typed?.isFinished || !COULD_BECOME_HEX.test(text);
 
-  function type(next) {
-    const hex = normalizeHex(next);
-    setTyped({ text: next, value: hex ?? value });
+  const initialValue = typed?.initialValue ?? value;
+
+  function applyText(nextText, { isFinished = false } = {}) {
+    const hex = normalizeHex(nextText);
+    const isError = !hex && (isFinished || !COULD_BECOME_HEX.test(nextText));
+    // "12345" passes through the valid "123", which must not stay applied.
+    const nextValue = isError ? initialValue : (hex ?? value);
+    setTyped({ text: nextText, value: nextValue, initialValue, isFinished });
+    if (nextValue !== value) onChange(nextValue);
     onValidity?.(hex !== null);
-    if (hex) onChange(hex);
   }
 
-  const finish = () => setTyped(normalizeHex(text) ? null : { text, value, isFinished: true });
+  const finishTyping = () =>
+    normalizeHex(text) ? setTyped(null) : applyText(text, { isFinished: true });
 
   return (
     <Field
       label={label ?? t('common.hex')}
       value={text}
       error={isJudged && !normalizeHex(text) && t('common.invalidHex')}
-      onChangeText={type}
-      onBlur={finish}
-      onSubmitEditing={finish}
+      onChangeText={(nextText) => applyText(nextText)}
+      onBlur={finishTyping}
+      onSubmitEditing={finishTyping}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

@@ -15,6 +15,7 @@ export default function Overlay({
   label,
   onClose,
   onBack = onClose,
+  onPressOutside = onClose,
   clear,
   isSharing,
   style,
@@ -38,7 +39,7 @@ export default function Overlay({
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
+          onResponderRelease={() => onPressOutside()}
           style={[styles.outside, !clear && styles.scrim]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>

@@ -43,6 +43,7 @@ export default function Sheet({
   title,
   onClose,
   onBack,
+  onPressOutside,
   footer,
   flush,
   clear,
@@ -58,6 +59,7 @@ export default function Sheet({
       label={title}
       onClose={onClose}
       onBack={onBack}
+      onPressOutside={onPressOutside}
       clear={clear}
       isSharing={isSharing}
       style={styles.dock}

@@ -59,3 +59,18 @@ test('a HEX is three or six digits, and anything else is refused', async ({ page
   await button(page, 'Use this color').click();
   await expectSlots(page, ['#00FF88', HEXES[1]]);
 });
+
+test('a tap on the Editor behind the picker keeps the previewed color', async ({ page }) => {
+  await hexInput(page).fill('0f8');
+  await page.mouse.click(195, 160);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectSlots(page, ['#00FF88', HEXES[1]]);
+});
+
+test('five digits do not leave their first three applied', async ({ page }) => {
+  await hexInput(page).clear();
+  await hexInput(page).pressSequentially('12345');
+  await hexInput(page).press('Enter');
+  await expect(shown(page, 'Not a valid HEX')).toBeVisible();
+  await expectSlots(page, HEXES);
+});

@@ -29,6 +29,7 @@ function OpenPicker({ title, hex: startHex, method, onMethod, onPreview, onConfi
   }
   const pickHex = (next) => pick({ hex: next, hsl: hexToHsl(next) });
   const pickHsl = (next) => pick({ hex: hslToHex(next), hsl: next });
+  const confirmColor = () => (typing === 'valid' ? onConfirm(hex) : setTyping('refused'));
 
   const footer = (
     <View style={styles.footer}>
@@ -52,7 +53,7 @@ function OpenPicker({ title, hex: startHex, method, onMethod, onPreview, onConfi
         filled
         icon="checkmark"
         label={t('common.picker.confirm')}
-        onPress={() => (typing === 'valid' ? onConfirm(hex) : setTyping('refused'))}
+        onPress={confirmColor}
       />
     </View>
   );
@@ -64,6 +65,8 @@ function OpenPicker({ title, hex: startHex, method, onMethod, onPreview, onConfi
       title={title ?? t('common.picker.title')}
       footer={footer}
       onClose={onClose}
+      // With `onPreview` the screen behind already shows the new color.
+      onPressOutside={onPreview ? confirmColor : onClose}
     >
       <UnderlineTabs
         label={t('common.picker.method')}

@@ -47,6 +47,7 @@ export default function PaletteTile({
           </View>
           {badge}
         </View>
+        <View style={styles.outline} />
       </Tappable>
       {action && <View style={styles.action}>{action}</View>}
       {children}
@@ -60,6 +61,14 @@ const useStyles = themed(({ colors, radius, shadow, size, space }) => ({
     backgroundColor: colors.panel,
     borderRadius: radius.control,
     ...shadow.panel
+  },
+  // Drawn over the strip, so that a color that matches the background still has an edge.
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.swatchEdge,
+    borderRadius: radius.control
   },
   caption: {
     minHeight: size.touch + space.md,

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_SLOTS } from '../constants/limits.js';
 import { ROUTES } from '../constants/routes.js';
-import useDraft, { closeDraft } from '../hooks/useDraft.js';
+import { services } from '../hooks/services.js';
+import useAccount from '../hooks/useAccount.js';
+import useDraft, { closeDraft, switchDraftAccount } from '../hooks/useDraft.js';
 import { themed } from '../hooks/useTheme.js';
 import { hexesOf } from '../libs/palette/index.js';
 import AppText from './AppText.js';
@@ -20,6 +22,13 @@ export default function DraftBar() {
   const navigation = useNavigation();
   const slots = useDraft(({ draft }) => draft?.slots);
   const [isAsking, setAsking] = useState(false);
+  const userId = useAccount().user?.id;
+
+  // The bar is mounted for as long as the app runs, so it observes every sign-in.
+  useEffect(() => {
+    if (userId) switchDraftAccount(userId).catch(services().crashReports.report);
+  }, [userId]);
+
   if (!slots) return null;
 
   return (

@@ -43,6 +43,14 @@ test.describe('remapping a saved palette', () => {
     expect(listWeakScores(await swatchHexes(page))).toEqual([]);
   });
 
+  test('Undo restores the colors from before Accept', async ({ page }) => {
+    await button(page, 'Accept').click();
+    await expect(button(page, 'Undo')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Undo').click();
+    await expect.poll(() => swatchHexes(page)).toEqual(HEXES);
+  });
+
   test('Cancel changes nothing', async ({ page }) => {
     await button(page, 'Cancel').click();
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -74,6 +82,16 @@ test('accepting the remap of an unsaved palette opens it in the Editor', async (
   await button(page, 'Accept').click();
   await expect(page.getByTestId('slot')).toHaveCount(HEXES.length);
   expect(listWeakScores(await slotHexes(page))).toEqual([]);
+});
+
+test('the accepted remap of an unsaved palette stays as a draft after Back', async ({ page }) => {
+  await openPalette(page, HEXES);
+  await openRemap(page);
+  await button(page, 'Accept').click();
+  await expect(button(page, 'Shuffle')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Continue your unsaved palette')).toBeVisible();
 });
 
 test('the remap names a score that locks make unreachable', async ({ page }) => {

@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 import { hasEdits, makeDraft, parseDraft } from '../libs/palette/draft.js';
 import { haveSameSlots } from '../libs/palette/index.js';
+import { isVisible } from '../libs/records/index.js';
 import { services } from './services.js';
 
 const KEY = 'smalt:1:draft';
 const UNDO_STEPS = 100;
 const CLOSED = { draft: null, waiting: null, preview: null, past: [], future: [] };
+
+const getOwnerKey = (ownerId) => `${KEY}:${ownerId}`;
 
 /**
  * The Editor's one draft, with its history. `waiting` is a palette that would replace unsaved
@@ -50,6 +53,35 @@ export function leaveDraft() {
 
 export const describeDraft = (fields) =>
   change(({ draft }) => ({ draft: { ...draft, ...fields } }));
+
+/** Keeps a draft of `palette` current after a rename, so that saving it is not a conflict. */
+export function applyRenameToDraft(palette, { title, revision }) {
+  const { draft } = useDraft.getState();
+  if (draft?.paletteId !== palette.id || draft.revision !== palette.revision) return;
+  describeDraft({ title, revision, original: { ...draft.original, title } });
+}
+
+/** Stores another account's draft under its owner's key, and restores the one of `userId`. */
+export async function switchDraftAccount(userId) {
+  const { storage } = services();
+  const { draft } = useDraft.getState();
+  if (draft && !isVisible(draft, userId)) {
+    await storage.setItem(getOwnerKey(draft.ownerId), JSON.stringify(draft));
+    closeDraft();
+  }
+  const storedDraft = parseDraft(await storage.getItem(getOwnerKey(userId)));
+  if (storedDraft && !useDraft.getState().draft) {
+    change({ ...CLOSED, draft: storedDraft });
+    await storage.removeItem(getOwnerKey(userId));
+  }
+}
+
+/** After account `ownerId` is deleted, its draft becomes a guest's or is discarded. */
+export function releaseDraft(ownerId, { keepCopies }) {
+  if (useDraft.getState().draft?.ownerId !== ownerId) return;
+  if (keepCopies) describeDraft({ ownerId: null });
+  else closeDraft();
+}
 
 export function editSlots(edit) {
   const { draft, past } = useDraft.getState();

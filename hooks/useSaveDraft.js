@@ -19,10 +19,19 @@ export default function useSaveDraft() {
   const [hasFailed, setFailed] = useState(false);
 
   function showDetail(paletteId) {
-    const cameFrom = navigation.getState().routes.at(-2);
-    if (cameFrom?.name === ROUTES.detail && cameFrom.params.paletteId === paletteId)
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute.name === ROUTES.detail && previousRoute.params.paletteId === paletteId) {
       navigation.goBack();
-    else navigation.replace(ROUTES.detail, { paletteId });
+      return;
+    }
+    // The Import screen is removed too, so that Back does not return to a finished step.
+    const routes = navigation
+      .getState()
+      .routes.filter(({ name }) => name !== ROUTES.editor && name !== ROUTES.importColors);
+    navigation.reset({
+      index: routes.length,
+      routes: [...routes, { name: ROUTES.detail, params: { paletteId } }]
+    });
   }
 
   async function save(title) {

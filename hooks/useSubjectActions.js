@@ -5,13 +5,14 @@ import { slotLimitFor } from '../libs/entitlement/index.js';
 import { flash } from './useFlash.js';
 import { savePalette } from './usePalettes.js';
 import { isProNow } from './usePro.js';
+import { saveSlotsWithUndo } from './useSlotUndo.js';
 import useStartEditing from './useStartEditing.js';
 
 function originOf({ palette, entry }) {
   if (entry) return { sourceType: 'library', sourceRef: entry.id };
   if (!palette) return { sourceType: 'blank', sourceRef: null };
-  const { id, revision, sourceType, sourceRef } = palette;
-  return { paletteId: id, revision, sourceType, sourceRef };
+  const { id, ownerId, revision, sourceType, sourceRef } = palette;
+  return { paletteId: id, ownerId, revision, sourceType, sourceRef };
 }
 
 /** Ways to change a subject of useSubject. Those that write reject if the device refuses. */
@@ -21,14 +22,15 @@ export default function useSubjectActions(subject) {
   const startEditing = useStartEditing();
   const { title, slots, palette } = subject;
 
-  const edit = (next = slots) => startEditing({ title, slots: next, ...originOf(subject) });
+  const openEditor = (editedSlots) =>
+    startEditing({ title, slots, editedSlots, ...originOf(subject) });
 
   /** Changes a saved palette in place. Any other opens in the Editor with the change made. */
-  const applySlots = async (next) =>
-    palette ? savePalette({ id: palette.id, slots: next }) : edit(next);
+  const applySlots = async (nextSlots) =>
+    palette ? saveSlotsWithUndo(palette, nextSlots) : openEditor(nextSlots);
 
   async function saveAsOwn() {
-    if (slots.length < MIN_SLOTS || slots.length > slotLimitFor(isProNow())) return edit();
+    if (slots.length < MIN_SLOTS || slots.length > slotLimitFor(isProNow())) return openEditor();
     const { id } = await savePalette({
       title: title || t('common.untitled'),
       slots,
@@ -38,5 +40,5 @@ export default function useSubjectActions(subject) {
     flash(t('editor.save.saved'));
   }
 
-  return { edit, applySlots, saveAsOwn };
+  return { openEditor, applySlots, saveAsOwn };
 }

@@ -8,9 +8,11 @@ import PaletteChoices from '../components/contrast/PaletteChoices.js';
 import Panel from '../components/Panel.js';
 import Screen from '../components/Screen.js';
 import SubjectFallback from '../components/SubjectFallback.js';
+import UndoBar from '../components/UndoBar.js';
 import VisionPicker from '../components/VisionPicker.js';
 import { ROUTES } from '../constants/routes.js';
 import { THEMES } from '../constants/theme.js';
+import useSlotUndo from '../hooks/useSlotUndo.js';
 import useSubject from '../hooks/useSubject.js';
 import { themed } from '../hooks/useTheme.js';
 import { strongestPair } from '../libs/contrast/index.js';
@@ -30,6 +32,7 @@ export default function ContrastScreen({ navigation, route }) {
   const [view, setView] = useState(TYPICAL_VISION);
   const source = chosenSource ?? givenSource;
   const subject = useSubject(source);
+  const slotUndo = useSlotUndo(subject.palette);
 
   const isTab = route.name === ROUTES.contrast;
   if (!isTab && subject.status !== 'ready') return <SubjectFallback subject={subject} />;
@@ -42,8 +45,16 @@ export default function ContrastScreen({ navigation, route }) {
     setPair(null);
   }
 
+  async function undoFix() {
+    await slotUndo.undoChange();
+    setPair(null);
+  }
+
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen
+      contentStyle={styles.content}
+      footer={slotUndo && <UndoBar {...slotUndo} undoChange={undoFix} />}
+    >
       <Panel flush>
         <PairFields pair={pair} onChange={setPair} />
         <PaletteChoices

@@ -8,6 +8,8 @@ import IconButton from '../components/IconButton.js';
 import Screen from '../components/Screen.js';
 import SubjectFallback from '../components/SubjectFallback.js';
 import SwatchFacts from '../components/swatch/SwatchFacts.js';
+import UndoBar from '../components/UndoBar.js';
+import useSlotUndo from '../hooks/useSlotUndo.js';
 import useSubject from '../hooks/useSubject.js';
 
 export default function DetailScreen({ navigation, route: { params } }) {
@@ -15,6 +17,7 @@ export default function DetailScreen({ navigation, route: { params } }) {
   const subject = useSubject(params);
   const [isExporting, setExporting] = useState(false);
   const { status, title, slots, palette, entry } = subject;
+  const slotUndo = useSlotUndo(palette);
   const isColor = entry?.kind === 'color';
   // A saved palette has Export in its footer; the others need that room for Save.
   const exportsFromHeader = status === 'ready' && !palette && !isColor;
@@ -35,9 +38,16 @@ export default function DetailScreen({ navigation, route: { params } }) {
   }, [exportsFromHeader, isColor, navigation, t]);
 
   if (status !== 'ready') return <SubjectFallback subject={subject} />;
+
+  const footer = (
+    <>
+      {slotUndo && <UndoBar {...slotUndo} />}
+      <DetailFooter subject={subject} onExport={() => setExporting(true)} />
+    </>
+  );
   return (
     <>
-      <Screen footer={<DetailFooter subject={subject} onExport={() => setExporting(true)} />}>
+      <Screen footer={footer}>
         {isColor ? (
           <SwatchFacts hex={entry.hexes[0]} name={title} />
         ) : (

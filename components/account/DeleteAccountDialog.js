@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useAccount from '../../hooks/useAccount.js';
 import useAccountTask from '../../hooks/useAccountTask.js';
+import { releaseDraft } from '../../hooks/useDraft.js';
 import { themed } from '../../hooks/useTheme.js';
 import ConfirmDialog from '../ConfirmDialog.js';
 import Icon from '../Icon.js';
@@ -13,12 +14,13 @@ const CHOICES = ['keep', 'discard'];
 export default function DeleteAccountDialog({ onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { deleteAccount } = useAccount();
+  const { user, deleteAccount } = useAccount();
   const [chosen, setChosen] = useState('keep');
-  const removal = useAccountTask(
-    () => deleteAccount({ keepCopies: chosen === 'keep' }),
-    t('account.remove.done')
-  );
+  const removal = useAccountTask(async () => {
+    const options = { keepCopies: chosen === 'keep' };
+    await deleteAccount(options);
+    releaseDraft(user.id, options);
+  }, t('account.remove.done'));
 
   return (
     <ConfirmDialog

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRO_FEATURES } from '../../constants/proFeatures.js';
 import useCopy from '../../hooks/useCopy.js';
-import { flash } from '../../hooks/useFlash.js';
 import useProGate from '../../hooks/useProGate.js';
 import useSubjectActions from '../../hooks/useSubjectActions.js';
 import { themed } from '../../hooks/useTheme.js';
@@ -36,7 +35,6 @@ export default function FixButton({ pair, subject, onFixed }) {
     await applySlots(
       subject.slots.map((slot, index) => (index === slotIndex ? withHex(slot, fixed[side]) : slot))
     );
-    if (subject.palette) flash(t('contrast.fix.applied'));
     show(fixed);
   }
 
@@ -49,6 +47,11 @@ export default function FixButton({ pair, subject, onFixed }) {
     />
   );
 
+  function getApplyKey(slotIndex) {
+    if (!subject.palette) return 'applyToCopy';
+    return subject.slots[slotIndex].locked ? 'applyToLocked' : 'apply';
+  }
+
   function renderActions(fixed, side) {
     const slotIndex = findSlotIndex(hexesOf(subject.slots), pair, side);
     return slotIndex < 0 ? (
@@ -59,7 +62,7 @@ export default function FixButton({ pair, subject, onFixed }) {
     ) : (
       <View style={styles.actions}>
         {action('tryOnly', 'secondary', () => show(fixed))}
-        {action(subject.palette ? 'apply' : 'applyToCopy', 'primary', () =>
+        {action(getApplyKey(slotIndex), 'primary', () =>
           write(() => applyFix(fixed, side, slotIndex))
         )}
       </View>

@@ -13,7 +13,7 @@ export default function DetailFooter({ subject, onExport }) {
   const styles = useStyles();
   const write = useWrite();
   const startFromColor = useStartFromColor();
-  const { edit, saveAsOwn } = useSubjectActions(subject);
+  const { openEditor, saveAsOwn } = useSubjectActions(subject);
   const { palette, entry } = subject;
 
   const action = (key, run, props) => (
@@ -24,16 +24,16 @@ export default function DetailFooter({ subject, onExport }) {
     <View style={styles.row}>
       {palette &&
         action('detail.export', onExport, { variant: 'secondary', icon: 'share-outline' })}
-      {palette && action('detail.edit', edit, { icon: 'options-outline' })}
+      {palette && action('detail.edit', openEditor, { icon: 'options-outline' })}
 
       {entry && <SaveEntryButton entry={entry} style={styles.button} />}
-      {entry?.kind === 'palette' && action('detail.editCopy', edit)}
+      {entry?.kind === 'palette' && action('detail.editCopy', openEditor)}
       {entry?.kind === 'color' &&
         action('detail.startFromColor', () =>
           startFromColor({ hex: entry.hexes[0], name: entry.name, entryId: entry.id })
         )}
 
-      {!palette && !entry && action('detail.editCopy', edit, { variant: 'secondary' })}
+      {!palette && !entry && action('detail.editCopy', openEditor, { variant: 'secondary' })}
       {!palette && !entry && action('common.save', () => write(saveAsOwn))}
     </View>
   );

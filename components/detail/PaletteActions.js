@@ -3,27 +3,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '../../constants/limits.js';
 import { ROUTES } from '../../constants/routes.js';
-import useCollections from '../../hooks/useCollections.js';
 import useCopy from '../../hooks/useCopy.js';
+import { applyRenameToDraft } from '../../hooks/useDraft.js';
 import { flash } from '../../hooks/useFlash.js';
 import { duplicatePalette, removePalette, savePalette } from '../../hooks/usePalettes.js';
 import useWrite from '../../hooks/useWrite.js';
 import { hexesOf } from '../../libs/palette/index.js';
-import AddToCollectionSheet from '../collections/AddToCollectionSheet.js';
 import ConfirmDialog from '../ConfirmDialog.js';
 import ListRow from '../ListRow.js';
 import NameDialog from '../NameDialog.js';
-import Panel from '../Panel.js';
 
 /** What can be done with a saved palette as a whole. */
-export default function PaletteActions({ palette: { id, ownerId, title, slots } }) {
+export default function PaletteActions({ palette }) {
+  const { id, ownerId, title, slots } = palette;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const copy = useCopy();
   const write = useWrite();
-  const homes = useCollections().filter(({ paletteIds }) => paletteIds.includes(id));
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
+
+  async function saveTitle(nextTitle) {
+    applyRenameToDraft(palette, await savePalette({ id, title: nextTitle }));
+  }
 
   async function duplicate() {
     const twin = await duplicatePalette(id);
@@ -42,19 +44,13 @@ export default function PaletteActions({ palette: { id, ownerId, title, slots } 
   );
 
   return (
-    <Panel flush>
-      {row('addToCollection', 'folder-open-outline', () => setDialog('collections'), {
-        detail:
-          homes.length > 0 &&
-          t('detail.inCollections', { names: homes.map(({ name }) => name).join(', ') })
-      })}
+    <>
       {row('copyHexes', 'copy-outline', () =>
         copy(hexesOf(slots).join(', '), t('detail.hexValues'))
       )}
       {row('rename', 'create-outline', () => setDialog('rename'))}
       {row('duplicate', 'duplicate-outline', () => write(duplicate))}
       {row('remove.action', 'trash-outline', () => setDialog('remove'), { tone: 'danger' })}
-      {dialog === 'collections' && <AddToCollectionSheet paletteId={id} onClose={close} />}
       <NameDialog
         visible={dialog === 'rename'}
         title={t('detail.renameTitle')}
@@ -62,7 +58,7 @@ export default function PaletteActions({ palette: { id, ownerId, title, slots } 
         confirmLabel={t('common.save')}
         initial={title}
         max={MAX_TITLE_LENGTH}
-        onSubmit={(next) => savePalette({ id, title: next })}
+        onSubmit={saveTitle}
         onClose={close}
       />
       <ConfirmDialog
@@ -74,6 +70,6 @@ export default function PaletteActions({ palette: { id, ownerId, title, slots } 
         onConfirm={() => write(remove)}
         onClose={close}
       />
-    </Panel>
+    </>
   );
 }

@@ -4,10 +4,11 @@ import useSubjectActions from '../../hooks/useSubjectActions.js';
 import { themed } from '../../hooks/useTheme.js';
 import AppText from '../AppText.js';
 import HealthPanel from '../health/HealthPanel.js';
+import Panel from '../Panel.js';
 import SyncBadge from '../SyncBadge.js';
-import SyncBanner from '../SyncBanner.js';
-import SyncRetry from '../SyncRetry.js';
+import AddToCollectionRow from './AddToCollectionRow.js';
 import PaletteActions from './PaletteActions.js';
+import PaletteNotices from './PaletteNotices.js';
 import SwatchList from './SwatchList.js';
 import ToolButtons from './ToolButtons.js';
 
@@ -22,8 +23,7 @@ export default function PaletteOverview({ subject, params }) {
 
   return (
     <>
-      {palette && <SyncBanner hideRefused />}
-      {palette && <SyncRetry record={palette} />}
+      {palette && <PaletteNotices palette={palette} />}
       <SwatchList slots={slots}>
         <AppText variant="heading">{title}</AppText>
         <View style={styles.standing}>
@@ -35,7 +35,10 @@ export default function PaletteOverview({ subject, params }) {
       </SwatchList>
       <ToolButtons params={params} />
       <HealthPanel slots={slots} onAccept={applySlots} />
-      {palette && <PaletteActions palette={palette} />}
+      <Panel flush>
+        <AddToCollectionRow subject={subject} />
+        {palette && <PaletteActions palette={palette} />}
+      </Panel>
     </>
   );
 }

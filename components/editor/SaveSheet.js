@@ -19,7 +19,11 @@ import Notice from '../Notice.js';
 import Sheet from '../Sheet.js';
 
 /** Asks for a title and an optional collection. An empty title takes `suggestion`. */
-export default function SaveSheet({ draft: { title, collectionId }, suggestion, onClose }) {
+export default function SaveSheet({
+  draft: { title, paletteId, collectionId },
+  suggestion,
+  onClose
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -53,12 +57,13 @@ export default function SaveSheet({ draft: { title, collectionId }, suggestion, 
             {t('editor.save.collection')}
           </AppText>
           <View style={styles.chips}>
-            {collections.map(({ id, name }) => (
+            {collections.map(({ id, name, paletteIds }) => (
               <Chip
                 key={id}
                 role="checkbox"
                 label={name}
-                selected={id === collectionId}
+                selected={id === collectionId || paletteIds.includes(paletteId)}
+                disabled={paletteIds.includes(paletteId)}
                 onPress={() => describeDraft({ collectionId: id === collectionId ? null : id })}
               />
             ))}

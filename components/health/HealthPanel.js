@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRO_FEATURES } from '../../constants/proFeatures.js';
-import { flash } from '../../hooks/useFlash.js';
 import useProGate from '../../hooks/useProGate.js';
 import { themed } from '../../hooks/useTheme.js';
 import useWrite from '../../hooks/useWrite.js';
@@ -15,7 +14,7 @@ import Panel from '../Panel.js';
 import RemapSheet from './RemapSheet.js';
 import ScoreRow from './ScoreRow.js';
 
-/** The four scores, and the Pro remap. `onAccept(slots)` resolves to the palette if it saved one. */
+/** The four scores, and the Pro remap. `onAccept(slots)` rejects if the write fails. */
 export default function HealthPanel({ slots, onAccept }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,9 +24,8 @@ export default function HealthPanel({ slots, onAccept }) {
   const findings = useMemo(() => explainHealth(hexesOf(slots)), [slots]);
 
   async function apply(remapped) {
-    const saved = await onAccept(remapped);
+    await onAccept(remapped);
     setRemapping(false);
-    if (saved) flash(t('health.remap.saved'));
   }
   const accept = (remapped) => guard(() => write(() => apply(remapped)));
 

@@ -6,14 +6,16 @@ import { haveSameSlots, makeSlot } from './slot.js';
 
 /**
  * The Editor's working copy. `original` is what it started from, and each slot has a `key` that
- * follows it through reordering.
+ * follows it through reordering. `editedSlots` starts the draft with an unsaved change to `slots`.
  */
 export function makeDraft({
   paletteId,
+  ownerId = null,
   revision,
   collectionId = null,
   title,
   slots,
+  editedSlots,
   sourceType = 'blank',
   sourceRef = null
 }) {
@@ -22,12 +24,13 @@ export function makeDraft({
   const startingTitle = clipText(title ?? '', MAX_TITLE_LENGTH);
   return {
     paletteId,
+    ownerId,
     revision,
     collectionId,
     sourceType,
     sourceRef,
     title: startingTitle,
-    slots: original.map((slot, key) => ({ ...slot, key })),
+    slots: (editedSlots ?? original).map((slot, key) => ({ ...slot, key })),
     original: { title: startingTitle, slots: original }
   };
 }

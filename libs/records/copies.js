@@ -10,6 +10,8 @@ export const suffixedTitle = (title, suffix) =>
 /** The title of the version that lost when two devices changed one palette. */
 export const conflictTitle = (title) => suffixedTitle(title, CONFLICT_SUFFIX);
 
+export const isConflictCopy = ({ title }) => title.endsWith(CONFLICT_SUFFIX);
+
 const fingerprint = ({ title, slots }) =>
   JSON.stringify([title, slots.map(({ hex, name, locked }) => [hex, name, locked])]);
 

@@ -1,4 +1,5 @@
 export { planMembership, planNewCollection, planRename } from './collections.js';
+export { isConflictCopy } from './copies.js';
 export { planRemoval } from './edits.js';
 export { KINDS } from './kinds.js';
 export { planAdoption, planRelease, planRetry } from './ownership.js';

@@ -1,69 +1,43 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { themed } from '../../hooks/useTheme.js';
-import { hexToHsl, hslToHex } from '../../libs/color/index.js';
-import ColorStrip from '../ColorStrip.js';
-import HexField from '../HexField.js';
-import IconButton from '../IconButton.js';
 import Sheet from '../Sheet.js';
-import Tappable from '../Tappable.js';
 import UnderlineTabs from '../UnderlineTabs.js';
 import HslSliders from './HslSliders.js';
 import HueWheel from './HueWheel.js';
+import PickerFooter from './PickerFooter.js';
+import { createPickerStore } from './pickerStore.js';
 import RgbSliders from './RgbSliders.js';
 
 const METHODS = ['hsl', 'rgb', 'wheel'];
 
-function OpenPicker({ title, hex: startHex, method, onMethod, onPreview, onConfirm, onClose }) {
+function ColorControls({ store, method }) {
+  const { hex, hsl, setHex, setHsl } = useStore(store);
+  if (method === 'hsl') return <HslSliders hex={hex} hsl={hsl} onChange={setHsl} />;
+  if (method === 'rgb') return <RgbSliders hex={hex} onChange={setHex} />;
+  return <HueWheel hex={hex} onChange={setHex} />;
+}
+
+function OpenPicker({ title, hex: initialHex, method, onMethod, onPreview, onConfirm, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // HSL is kept beside the color, as white and black have no hue or saturation to come back to.
-  const [{ hex, hsl }, setColor] = useState({ hex: startHex, hsl: hexToHsl(startHex) });
-  const [typing, setTyping] = useState('valid');
+  const [store] = useState(() => createPickerStore(initialHex));
+  useEffect(() => store.subscribe(({ hex }) => onPreview?.(hex)), [onPreview, store]);
 
-  function pick(color) {
-    setColor(color);
-    setTyping('valid');
-    onPreview?.(color.hex);
+  function confirmColor() {
+    const { hex, inputStatus, setInputStatus } = store.getState();
+    if (inputStatus === 'valid') onConfirm(hex);
+    else setInputStatus('rejected');
   }
-  const pickHex = (next) => pick({ hex: next, hsl: hexToHsl(next) });
-  const pickHsl = (next) => pick({ hex: hslToHex(next), hsl: next });
-  const confirmColor = () => (typing === 'valid' ? onConfirm(hex) : setTyping('refused'));
-
-  const footer = (
-    <View style={styles.footer}>
-      <HexField
-        hideLabel
-        value={hex}
-        strict={typing === 'refused'}
-        onChange={pickHex}
-        onValidity={(isValid) => setTyping(isValid ? 'valid' : 'invalid')}
-        maxFontSizeMultiplier={1.2}
-        style={styles.hexField}
-        inputStyle={styles.hexText}
-      />
-      <Tappable
-        label={t('common.picker.revert', { hex: startHex })}
-        onPress={() => pickHex(startHex)}
-      >
-        <ColorStrip rounded hexes={[startHex, hex]} height={50} style={styles.preview} />
-      </Tappable>
-      <IconButton
-        filled
-        icon="checkmark"
-        label={t('common.picker.confirm')}
-        onPress={confirmColor}
-      />
-    </View>
-  );
 
   return (
     <Sheet
       visible
       clear={!!onPreview}
       title={title ?? t('common.picker.title')}
-      footer={footer}
+      footer={<PickerFooter store={store} initialHex={initialHex} onConfirm={confirmColor} />}
       onClose={onClose}
       // With `onPreview` the screen behind already shows the new color.
       onPressOutside={onPreview ? confirmColor : onClose}
@@ -75,10 +49,8 @@ function OpenPicker({ title, hex: startHex, method, onMethod, onPreview, onConfi
         onChange={onMethod}
         style={styles.tabs}
       />
-      <View style={styles.method}>
-        {method === 'hsl' && <HslSliders hex={hex} hsl={hsl} onChange={pickHsl} />}
-        {method === 'rgb' && <RgbSliders hex={hex} onChange={pickHex} />}
-        {method === 'wheel' && <HueWheel hex={hex} onChange={pickHex} />}
+      <View style={styles.controls}>
+        <ColorControls store={store} method={method} />
       </View>
     </Sheet>
   );
@@ -90,11 +62,7 @@ export default function PickerSheet({ visible, ...props }) {
   return visible ? <OpenPicker method={method} onMethod={setMethod} {...props} /> : null;
 }
 
-const useStyles = themed(({ fonts, size, space }) => ({
+const useStyles = themed(({ space }) => ({
   tabs: { marginTop: -space.sm },
-  method: { minHeight: 190, justifyContent: 'space-between' },
-  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  hexField: { flex: 1 },
-  hexText: { minHeight: size.button - 2, fontFamily: fonts.bold, fontSize: 20 },
-  preview: { width: 64 }
+  controls: { minHeight: 190, justifyContent: 'space-between' }
 }));

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useSubjectActions from '../../hooks/useSubjectActions.js';
@@ -20,6 +21,8 @@ export default function PaletteOverview({ subject, params }) {
   const standing = palette
     ? t('detail.edited', { date: new Date(palette.updatedAt) })
     : t(entry ? 'detail.fromLibrary' : 'detail.notSaved');
+  // False in the first render only, so that the swatches do not wait for the lower panels.
+  const showsLowerPanels = useDeferredValue(true, false);
 
   return (
     <>
@@ -34,11 +37,15 @@ export default function PaletteOverview({ subject, params }) {
         </View>
       </SwatchList>
       <ToolButtons params={params} />
-      <HealthPanel slots={slots} onAccept={applySlots} />
-      <Panel flush>
-        <AddToCollectionRow subject={subject} />
-        {palette && <PaletteActions palette={palette} />}
-      </Panel>
+      {showsLowerPanels && (
+        <>
+          <HealthPanel slots={slots} onAccept={applySlots} />
+          <Panel flush>
+            <AddToCollectionRow subject={subject} />
+            {palette && <PaletteActions palette={palette} />}
+          </Panel>
+        </>
+      )}
     </>
   );
 }

@@ -1,5 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState
+} from 'react';
 import { FlatList, Keyboard } from 'react-native';
 import useColumns from '../../hooks/useColumns.js';
 import useFilters from '../../hooks/useFilters.js';
@@ -11,9 +20,10 @@ import ResultRow from './ResultRow.js';
 import ResultsHeader from './ResultsHeader.js';
 
 const TILE_WIDTH = 190;
+const INITIAL_ROW_COUNT = 5;
 const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
-// Keyed by index, so that a new query updates the mounted tiles and remounts none.
+// Keyed by index, so that a new query updates the first rows without remounting them.
 const getRowKey = (row, index) => String(index);
 
 const ResultList = memo(function ResultList({ library, query }) {
@@ -26,6 +36,10 @@ const ResultList = memo(function ResultList({ library, query }) {
     () => createRows(result, entries, columnCount),
     [result, entries, columnCount]
   );
+
+  // A new result renders its first rows alone. FlatList then adds the others in small batches.
+  const [renderedResult, setRenderedResult] = useState(result);
+  useEffect(() => setRenderedResult(result), [result]);
 
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -42,11 +56,11 @@ const ResultList = memo(function ResultList({ library, query }) {
     <FlatList
       ref={listRef}
       testID="results"
-      data={rows}
+      data={result === renderedResult ? rows : rows.slice(0, INITIAL_ROW_COUNT)}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       ListHeaderComponent={<ResultsHeader result={result} />}
-      initialNumToRender={5}
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       windowSize={5}

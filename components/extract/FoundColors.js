@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useExtraction, { toggleDot } from '../../hooks/useExtraction.js';
@@ -47,8 +47,9 @@ const Band = memo(function Band({ index, color, name, isActive }) {
 /** A band for each dot, with its share of the photo. Tapping one selects its dot. */
 export default function FoundColors() {
   const styles = useStyles();
-  const colors = useExtraction((state) => state.colors);
-  const active = useExtraction((state) => state.dragged ?? state.selected);
+  // Deferred, so that the dot and the loupe follow a drag without waiting for the bands.
+  const colors = useDeferredValue(useExtraction((state) => state.colors));
+  const activeIndex = useDeferredValue(useExtraction((state) => state.dragged ?? state.selected));
   const names = useSlotNames(colors);
   return (
     <View style={[styles.bands, styles.rounded]}>
@@ -58,7 +59,7 @@ export default function FoundColors() {
           index={index}
           color={color}
           name={names[index]}
-          isActive={index === active}
+          isActive={index === activeIndex}
         />
       ))}
       <View style={[styles.edge, styles.rounded]} />

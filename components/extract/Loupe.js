@@ -4,8 +4,8 @@ import { inkFor } from '../../libs/color/index.js';
 import { colorAt } from '../../libs/extract/index.js';
 import AppText from '../AppText.js';
 
-const STEPS = [-3, -2, -1, 0, 1, 2, 3];
-const CELL = 11;
+const STEPS = [-2, -1, 0, 1, 2];
+const CELL = 15;
 const LENS = CELL * STEPS.length;
 const SIZE = LENS + 28;
 /** From the dot's center to the loupe's: far enough to clear a fingertip. */

@@ -121,3 +121,11 @@ test.describe('the exported dashboard', () => {
     expect(getPixel(...SIDEBAR_POINT)).toBe('#7C7C7C');
   });
 });
+
+test('a cycled role is unchanged when the Visualizer is reopened', async ({ page }) => {
+  await openVisualizer(page, HARBOR);
+  await getRoleButton(page, 'Primary').click();
+  await button(page, 'Back').click();
+  await button(page, 'Visualizer').click();
+  await expect(getRoleButton(page, 'Primary')).toHaveAccessibleName('Primary, #F1FAEE');
+});

@@ -25,10 +25,10 @@ export function atLightness(hex, lightness, maxChroma = Infinity) {
  */
 export function blendKeepingHue(ground, hex, amount) {
   const [from, to] = [hexToOklch(ground), hexToOklch(hex)];
-  const interpolate = (channel) => from[channel] + (to[channel] - from[channel]) * amount;
+  const interpolateChannel = (channel) => from[channel] + (to[channel] - from[channel]) * amount;
   // The cap keeps a saturated ground from making the result more vivid than a tint of `hex`.
-  const chroma = Math.min(interpolate('c'), to.c * Math.sqrt(amount));
-  return oklchToHex({ l: interpolate('l'), c: chroma, h: to.h });
+  const chroma = Math.min(interpolateChannel('c'), to.c * Math.sqrt(amount));
+  return oklchToHex({ l: interpolateChannel('l'), c: chroma, h: to.h });
 }
 
 /** `hex` moved `amount` (0–1) of the way to white. It keeps more chroma than `mix` with white does. */

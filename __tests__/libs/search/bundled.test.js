@@ -42,12 +42,15 @@ function scanMatches(query) {
 
 const findMatches = (query) => library.search(query).matches.map(({ id }) => entriesById.get(id));
 
-const anyTags = (kind) => fc.subarray(TAGS[kind], { minLength: 1, maxLength: 3 });
+const createTagsArbitrary = (kind) => fc.subarray(TAGS[kind], { minLength: 1, maxLength: 3 });
 const anyFilters = fc.oneof(
   fc.constant({}),
   fc.record({ kind: fc.constantFrom('color', 'palette') }),
-  fc.record({ colorCount: fc.integer({ min: 2, max: 8 }), industries: anyTags('industries') }),
-  fc.record({ moods: anyTags('moods'), styles: anyTags('styles') })
+  fc.record({
+    colorCount: fc.integer({ min: 2, max: 8 }),
+    industries: createTagsArbitrary('industries')
+  }),
+  fc.record({ moods: createTagsArbitrary('moods'), styles: createTagsArbitrary('styles') })
 );
 const anyEntry = fc.noBias(fc.nat(entries.length - 1)).map((index) => entries[index]);
 const anyText = anyEntry

@@ -59,8 +59,8 @@ describe('palette registry', () => {
 
   function addAfterOriginal(hexes) {
     const registry = createPaletteRegistry();
-    registry.add(HEXES);
-    return registry.add(hexes);
+    registry.addPalette(HEXES);
+    return registry.addPalette(hexes);
   }
 
   test('rejects near-identical colors within a palette', () => {

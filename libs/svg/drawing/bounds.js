@@ -27,11 +27,11 @@ export const hasArea = (box) => box?.width > 0 && box.height > 0;
 /** The point at parameter `t` of a Bézier curve, by De Casteljau's algorithm. */
 function evaluateCurve(points, t) {
   if (points.length === 1) return points[0];
-  const interpolate = ([x, y], index) => [
+  const interpolatePoint = ([x, y], index) => [
     points[index][0] * (1 - t) + x * t,
     points[index][1] * (1 - t) + y * t
   ];
-  return evaluateCurve(points.slice(1).map(interpolate), t);
+  return evaluateCurve(points.slice(1).map(interpolatePoint), t);
 }
 
 /** The parameters in (0, 1) at which one coordinate of a quadratic or cubic curve is extreme. */

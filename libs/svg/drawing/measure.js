@@ -5,7 +5,7 @@ const ACROSS = new Set('x x1 x2 cx fx dx rx refX width markerWidth'.split(' '));
 const DOWN = new Set('y y1 y2 cy fy dy ry refY height markerHeight'.split(' '));
 
 /** What 100% is for the named length (SVG 2, 8.9). */
-export function wholeOf(name, { width, height }) {
+function getPercentageBase(name, { width, height }) {
   if (ACROSS.has(name)) return width;
   return DOWN.has(name) ? height : Math.hypot(width, height) / Math.SQRT2;
 }
@@ -13,7 +13,7 @@ export function wholeOf(name, { width, height }) {
 export const measure = ({ style, scope }, name, text) =>
   text === undefined
     ? undefined
-    : toLength(text, wholeOf(name, scope.viewport), style.inherited['font-size']);
+    : toLength(text, getPercentageBase(name, scope.viewport), style.inherited['font-size']);
 
 /** One of an element's own lengths, from its style or its attribute. */
 export const lengthOf = (item, name) =>

@@ -75,8 +75,8 @@ export function computeTraits(hexes) {
   const chroma = sum(swatches, ({ c }) => c);
   // Near 1 if the hues fall on `order` evenly spaced points of the hue circle.
   function getHueAlignment(order) {
-    const project = (phase) => sum(swatches, ({ c, h }) => c * cosine(order * h - phase));
-    return Math.hypot(project(0), project(90)) / Math.max(chroma, Number.EPSILON);
+    const projectHues = (phase) => sum(swatches, ({ c, h }) => c * cosine(order * h - phase));
+    return Math.hypot(projectHues(0), projectHues(90)) / Math.max(chroma, Number.EPSILON);
   }
   traits.variety = (chroma * (1 - getHueAlignment(1))) / (chroma + CHROMA_FLOOR);
   traits.twofoldAlignment = getHueAlignment(2);

@@ -37,6 +37,8 @@ const BY_ELEMENT = new Map(
   })
 );
 
+const PAGE_RELATIVE_LENGTH = /["':] ?[\d.]{1,12}(?:v[wh]|vmin|vmax|lh)[\s"';}]/;
+
 /** The warnings that do not depend on how the file is drawn. */
 export function documentWarnings({ text, root, elements }) {
   const warnings = new Set();
@@ -47,5 +49,6 @@ export function documentWarnings({ text, root, elements }) {
   if (root.attributes.onload) warnings.add('scripts');
   if (text.slice(0, root.start).includes('<?xml-stylesheet')) warnings.add('linkedFiles');
   if (text.includes('\ufffd')) warnings.add('characters');
+  if (PAGE_RELATIVE_LENGTH.test(text.slice(root.contentStart))) warnings.add('relativeLayout');
   return warnings;
 }

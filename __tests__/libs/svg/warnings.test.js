@@ -42,6 +42,7 @@ test.each([
     `<pattern id="a" width=".5" height=".5">${createRect()}</pattern>${createRect('fill="url(#a)"')}`
   ],
   ['a CSS basic shape', 'relativeLayout', createRect('style="clip-path:circle()"')],
+  ['a viewport unit', 'relativeLayout', '<rect width="50vw" height="4"/>'],
   ['text', 'text', '<text>a</text>'],
   ['vertical text', 'text,textEffects', '<text writing-mode="tb">a</text>'],
   ['too many shapes', 'previewSize', createRect().repeat(MAX_PREVIEW_SHAPES + 1)],
@@ -56,4 +57,9 @@ test('fully supported artwork has no warnings', () => {
 
 test('every warning code has a translation', () => {
   expect(Object.keys(strings.warnings)).toEqual(WARNINGS);
+});
+
+test.each(['50vw', '2lh'])('a shape with a width of %s lists its color', (width) => {
+  const svg = createSvg(`<rect width="${width}" height="4" fill="red"/>`);
+  expect(readArtwork(encodeUtf8(svg)).sourceColors).toEqual(['#FF0000']);
 });

@@ -15,7 +15,7 @@ const PIXELS = new Map(
     rem: DEFAULT_FONT_SIZE
   })
 );
-const EMS = new Map(Object.entries({ em: 1, ex: 0.5, ch: 0.5 }));
+const EMS = new Map(Object.entries({ em: 1, ex: 0.5, ch: 0.5, lh: 1.2 }));
 const DEGREES = new Map(
   Object.entries({ '': 1, deg: 1, grad: 0.9, rad: 180 / Math.PI, turn: 360 })
 );

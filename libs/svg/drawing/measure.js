@@ -3,6 +3,7 @@ import { BOX_UNITS } from './node.js';
 
 const ACROSS = new Set('x x1 x2 cx fx dx rx refX width markerWidth'.split(' '));
 const DOWN = new Set('y y1 y2 cy fy dy ry refY height markerHeight'.split(' '));
+const VIEWPORT_UNIT = /v(?:w|h|min|max)\s*$/i;
 
 /** What 100% is for the named length (SVG 2, 8.9). */
 function getPercentageBase(name, { width, height }) {
@@ -10,10 +11,16 @@ function getPercentageBase(name, { width, height }) {
   return DOWN.has(name) ? height : Math.hypot(width, height) / Math.SQRT2;
 }
 
-export const measure = ({ style, scope }, name, text) =>
-  text === undefined
-    ? undefined
-    : toLength(text, getPercentageBase(name, scope.viewport), style.inherited['font-size']);
+export function measure({ style, scope }, name, text) {
+  if (text === undefined) return undefined;
+  // The browser window is unknown, so viewport units are read as percentages of the SVG viewport.
+  const resolvableText = String(text).replace(VIEWPORT_UNIT, '%');
+  return toLength(
+    resolvableText,
+    getPercentageBase(name, scope.viewport),
+    style.inherited['font-size']
+  );
+}
 
 /** One of an element's own lengths, from its style or its attribute. */
 export const lengthOf = (item, name) =>

@@ -179,3 +179,10 @@ describe('notes', () => {
     expect(notes).toMatchObject([{ code: 'garbled' }]);
   });
 });
+
+test('slashes between a name and its HEX do not start a comment', () => {
+  expect(readSwatchText('Navy // #264653\nSea green // 2A9D8F').colors).toMatchObject([
+    { hex: '#264653', name: 'Navy' },
+    { hex: '#2A9D8F', name: 'Sea green' }
+  ]);
+});

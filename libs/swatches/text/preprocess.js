@@ -7,6 +7,9 @@ const TAB_BETWEEN_CELLS = /([^\s,:;({#])\t+(?![\t\n]|\/\/)/g;
 const SPACE_AFTER_HASH = /# (?=[0-9a-f]{6}\b)(?!(?:\d{6}|[a-f]{6}) [a-z])/gi;
 const SLASHES_BETWEEN_COLORS =
   /\b((?:[0-9a-f]{3}){1,2}) ?\/\/ ?(?=#?(?:[0-9a-f]{3}){1,2}\b(?! [a-z]))/gi;
+// In "Navy // #264653" the slashes separate a name from its value, and start no comment.
+const SLASHES_AFTER_NAME =
+  /^([^\n#/;:=(){}]{1,60}[^\s#/;:=(){}]) \/\/ ?(?=#?[0-9a-f]{6}\b|#[0-9a-f]{3}\b)/gim;
 const FULL_LINE_COMMENT = /^ ?(?:#(?: .*|$)|;(?! ?#?[0-9a-f]{3,8}\b)[^;\n]*$|\/\/.*)/gim;
 const TRAILING_COMMENT = /([ ;,])\/\/.*|( )# .*/g;
 // References, character codes and path data, all of which contain runs of hexadecimal digits.
@@ -33,6 +36,7 @@ const removeLineComments = (text) =>
   text
     .replace(SPACE_AFTER_HASH, '#')
     .replace(SLASHES_BETWEEN_COLORS, '$1 ')
+    .replace(SLASHES_AFTER_NAME, '$1: ')
     .replace(FULL_LINE_COMMENT, '')
     .replace(TRAILING_COMMENT, '$1$2');
 

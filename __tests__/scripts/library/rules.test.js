@@ -64,7 +64,7 @@ describe('palette registry', () => {
   }
 
   test('rejects near-identical colors within a palette', () => {
-    expect(createPaletteRegistry().add(['#264653', '#284855', '#E9C46A'])).toBe(false);
+    expect(createPaletteRegistry().addPalette(['#264653', '#284855', '#E9C46A'])).toBe(false);
   });
 
   test('rejects a reordered near-duplicate', () => {

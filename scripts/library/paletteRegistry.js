@@ -24,7 +24,7 @@ export function createPaletteRegistry() {
   // Keyed by color count and by the lightness bins of the darkest and the lightest color.
   const getBucket = memoize(() => []);
 
-  function addPalette(hexes) {
+  function registerHexes(hexes) {
     const swatches = hexes.map((hex) => getSwatch(hex));
     if (getMinDeltaE(swatches) < MIN_COLOR_DELTA_E) return false;
 
@@ -40,5 +40,5 @@ export function createPaletteRegistry() {
     return true;
   }
 
-  return { addPalette };
+  return { registerHexes };
 }

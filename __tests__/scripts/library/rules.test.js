@@ -59,12 +59,12 @@ describe('palette registry', () => {
 
   function addAfterOriginal(hexes) {
     const registry = createPaletteRegistry();
-    registry.addPalette(HEXES);
-    return registry.addPalette(hexes);
+    registry.registerHexes(HEXES);
+    return registry.registerHexes(hexes);
   }
 
   test('rejects near-identical colors within a palette', () => {
-    expect(createPaletteRegistry().addPalette(['#264653', '#284855', '#E9C46A'])).toBe(false);
+    expect(createPaletteRegistry().registerHexes(['#264653', '#284855', '#E9C46A'])).toBe(false);
   });
 
   test('rejects a reordered near-duplicate', () => {

@@ -41,7 +41,7 @@ function generatePalette(request, { colorIndex, paletteRegistry }, random) {
       const hexes = gradeRecipe(recipe, isUnmodified ? BASE_GRADE_STRENGTH : 1, random).map((hex) =>
         colorIndex.snapColor(hex, theme)
       );
-      if (paletteRegistry.addPalette(hexes)) {
+      if (paletteRegistry.registerHexes(hexes)) {
         return { recipe, hexes: orderColors(hexes, random() < DARK_FIRST_PROBABILITY) };
       }
     }

@@ -84,7 +84,7 @@ export const loadPublishedPalettes = (nameRegistry, paletteRegistry) =>
   [...sanzoWada(), ...thing(), ...tome(), ...brewer(), ...carto()]
     .map(({ colors, ...palette }) => ({ ...palette, hexes: colors.map(normalizeHex) }))
     .filter(({ hexes }) => hexes.length >= MIN_SLOTS && hexes.length <= MAX_SLOTS)
-    .filter(({ hexes }) => hexes.every(Boolean) && paletteRegistry.addPalette(hexes))
+    .filter(({ hexes }) => hexes.every(Boolean) && paletteRegistry.registerHexes(hexes))
     .map(({ namesFor, ...palette }) => ({
       ...palette,
       name: nameRegistry.claimFirst(namesFor(palette.hexes))

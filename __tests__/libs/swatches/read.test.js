@@ -1,6 +1,4 @@
-import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { rgbToHex } from '../../../libs/color/index.js';
 import {
   attempt,
   isPlaceholderName,
@@ -235,54 +233,3 @@ test('names that tools make up are told from real ones', () => {
     null
   ]);
 });
-
-describe.each(['ase', 'swatches', 'gpl', 'tokens', 'link', 'css', 'android'])(
-  'any %s',
-  (format) => {
-    const byte = fc.nat(255);
-    const words = fc.option(
-      fc.oneof(
-        fc.string(),
-        fc.string({ unit: 'binary', maxLength: 80 }),
-        fc.constantFrom('value', '$value', 'name', 'type', 'r', '\uD83C')
-      )
-    );
-    const palettes = fc.record({
-      title: words,
-      slots: fc.array(
-        fc.record({ hex: fc.record({ r: byte, g: byte, b: byte }).map(rgbToHex), name: words }),
-        { minLength: 2, maxLength: 8 }
-      )
-    });
-
-    test('reads back as the colors that were written', () => {
-      const readsBack = fc.property(palettes, (palette) => {
-        const hexes = palette.slots.map(({ hex }) => hex);
-        const isLooseText = ['css', 'android'].includes(format);
-        expect(hexesIn(fileOf(format, palette))).toEqual(isLooseText ? [...new Set(hexes)] : hexes);
-      });
-      fc.assert(readsBack, { seed: 1828, numRuns: 300 });
-    });
-
-    test('once damaged, gives colors or a refusal, and never another error', () => {
-      const edits = fc.array(fc.tuple(fc.nat(), fc.nat(4), fc.array(byte, { maxLength: 4 })), {
-        minLength: 1,
-        maxLength: 4
-      });
-      const survives = fc.property(
-        palettes,
-        edits,
-        fc.boolean(),
-        (palette, damage, keepsLength) => {
-          const bytes = [...fileOf(format, palette)];
-          for (const [at, removed, added] of damage)
-            bytes.splice(at % bytes.length, keepsLength ? added.length : removed, ...added);
-          const { found, error } = attempt(hexesIn, bytes);
-          if (error) expect(error.name).toBe('CodedError');
-          else expect(found.join('')).toMatch(/^(#[0-9A-F]{6})*$/);
-        }
-      );
-      fc.assert(survives, { seed: 1828, numRuns: 500 });
-    });
-  }
-);

@@ -66,6 +66,14 @@ test('check 12: a deleted palette leaves the list and its collection’s count',
   await expect(tiles(page)).toHaveText([/Brioche/]);
 });
 
+test('the Save sheet names the collections that a palette is already in', async ({ page }) => {
+  await fillCollection(page);
+  await page.getByRole('button', { name: /^Rye,/ }).click();
+  await button(page, 'Edit').click();
+  await button(page, 'Save').click();
+  await expect(shown(page.getByRole('dialog'), 'In Bakery')).toBeVisible();
+});
+
 test('a palette is in several collections, and outlives them', async ({ page }) => {
   await fillCollection(page);
   await page.getByRole('button', { name: /^Rye,/ }).click();

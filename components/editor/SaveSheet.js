@@ -32,6 +32,9 @@ export default function SaveSheet({
   const { save, hasFailed } = useSaveDraft();
   const { error, submit } = useNameCheck(title.trim() || suggestion, MAX_TITLE_LENGTH);
   const [isCreating, setCreating] = useState(false);
+  const containsPalette = ({ paletteIds }) => paletteIds.includes(paletteId);
+  const currentCollectionNames = collections.filter(containsPalette).map(({ name }) => name);
+  const otherCollections = collections.filter((collection) => !containsPalette(collection));
 
   return (
     <Sheet
@@ -56,14 +59,18 @@ export default function SaveSheet({
           <AppText variant="label" tone="muted">
             {t('editor.save.collection')}
           </AppText>
+          {currentCollectionNames.length > 0 && (
+            <AppText>
+              {t('detail.inCollections', { names: currentCollectionNames.join(', ') })}
+            </AppText>
+          )}
           <View style={styles.chips}>
-            {collections.map(({ id, name, paletteIds }) => (
+            {otherCollections.map(({ id, name }) => (
               <Chip
                 key={id}
                 role="checkbox"
                 label={name}
-                selected={id === collectionId || paletteIds.includes(paletteId)}
-                disabled={paletteIds.includes(paletteId)}
+                selected={id === collectionId}
                 onPress={() => describeDraft({ collectionId: id === collectionId ? null : id })}
               />
             ))}
